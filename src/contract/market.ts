@@ -1,0 +1,79 @@
+import { z } from 'zod';
+import { calendarDateSchema } from './calendar';
+
+export const BARS_PER_PAGE = 1000;
+export const SYMBOLS_PER_REQUEST = 500;
+export const MAX_QUERY_LENGTH = 60;
+
+export const MARKETS = ['US', 'CA', 'UK', 'DE', 'AU', 'IN'] as const;
+export const marketSchema = z.enum(MARKETS);
+export type Market = z.infer<typeof marketSchema>;
+
+/** Upper case, with its exchange (`SAP.DE`, `M&M.NS`); pairs read `EUR/USD`. */
+export const symbolSchema = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .regex(
+    /^[A-Z0-9^][A-Z0-9.&=_/-]{0,23}$/,
+    'must be a symbol like AAPL, SAP.DE or EUR/USD',
+  );
+
+export const currencySchema = z
+  .string()
+  .regex(/^[A-Za-z]{3}$/, 'must be a three-letter currency code');
+
+export function isCurrencyPair(symbol: string): boolean {
+  return /^[A-Z]{3}\/[A-Z]{3}$/.test(symbol);
+}
+
+export const listingSchema = z.object({
+  symbol: symbolSchema,
+  name: z.string(),
+  exchange: z.string(),
+  type: z.enum(['stock', 'fx']),
+  currency: currencySchema.optional(),
+});
+/** A search result. */
+export type Listing = z.infer<typeof listingSchema>;
+
+const figure = z.number().nullish();
+const instant = z.iso.datetime({ offset: true });
+
+export const quoteSchema = listingSchema.extend({
+  currency: currencySchema,
+  lastPrice: z.number().positive(),
+  change: z.number(),
+  changePct: z.number(),
+  high52: figure,
+  low52: figure,
+  volume: figure,
+  marketCap: figure,
+  quotedAt: instant,
+  open: figure,
+  dayHigh: figure,
+  dayLow: figure,
+  tradingDate: calendarDateSchema.nullish(),
+});
+export type Quote = z.infer<typeof quoteSchema>;
+
+export const barSchema = z.object({
+  date: calendarDateSchema,
+  open: z.number().positive(),
+  high: z.number().positive(),
+  low: z.number().positive(),
+  close: z.number().positive(),
+  volume: z.number().nonnegative().nullable(),
+});
+export type Bar = z.infer<typeof barSchema>;
+
+export const newsItemSchema = z.object({
+  id: z.string(),
+  symbol: symbolSchema.nullable(),
+  headline: z.string(),
+  source: z.string(),
+  summary: z.string(),
+  url: z.string(),
+  publishedAt: instant,
+});
+export type NewsItem = z.infer<typeof newsItemSchema>;

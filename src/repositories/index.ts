@@ -1,0 +1,7 @@
+import type { Services } from '../services/types';
+
+export interface Repositories {}
+
+export function createRepositories(_services: Services): Repositories {
+  return {};
+}

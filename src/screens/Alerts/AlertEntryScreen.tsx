@@ -1,0 +1,3 @@
+export function AlertEntryScreen(): null {
+  return null;
+}

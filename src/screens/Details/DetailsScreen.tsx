@@ -1,0 +1,3 @@
+export function DetailsScreen(): null {
+  return null;
+}

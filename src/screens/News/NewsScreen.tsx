@@ -1,0 +1,3 @@
+export function NewsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PortfolioScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PositionScreen(): null {
+  return null;
+}

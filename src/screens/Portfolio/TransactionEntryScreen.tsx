@@ -1,0 +1,3 @@
+export function TransactionEntryScreen(): null {
+  return null;
+}

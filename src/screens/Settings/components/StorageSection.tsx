@@ -1,0 +1,3 @@
+export function StorageSection(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WatchScreen(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import { createRequiredContext } from '../utils/createRequiredContext';
+import type { Services } from './types';
+
+export const [ServicesProvider, useServices] =
+  createRequiredContext<Services>('Services');

@@ -1,0 +1,3 @@
+import type { Unsubscribe } from '../../types';
+
+export const startMarket = () => (): Unsubscribe => () => {};
