@@ -13,8 +13,8 @@ export class Refusal extends Error {
 
 /** No answer came from the backend: no network, a timeout, or another's page such as a Wi-Fi login. */
 export class Unreachable extends Error {
-  constructor(cause?: unknown) {
-    super('The server could not be reached', { cause });
+  constructor() {
+    super('The server could not be reached');
   }
 }
 
@@ -68,7 +68,7 @@ export async function callBackend<T>(
     const { code, message } = errorReplySchema.parse(body).error;
     throw new Refusal(response.status, code, message);
   } catch (error) {
-    throw error instanceof Refusal ? error : new Unreachable(error);
+    throw error instanceof Refusal ? error : new Unreachable();
   } finally {
     clearTimeout(timer);
   }
