@@ -1,7 +1,32 @@
+import { createMarketApi, type MarketApi } from '../services/marketApi';
 import type { Services } from '../services/types';
+import type { Unsubscribe } from '../types';
+import { CacheFiles } from './cache/CacheFiles';
+import { Connection } from './Connection';
+import { keepFresh, type Refresh } from './keepFresh';
+import { NewsRepository } from './NewsRepository';
+import { QuoteRepository } from './QuoteRepository';
 
-export interface Repositories {}
+export interface Repositories {
+  connection: Connection;
+  quotes: QuoteRepository;
+  news: NewsRepository;
+  search: MarketApi['search'];
+  keepFresh(refresh: Refresh, everyMs?: number): Unsubscribe;
+}
 
-export function createRepositories(_services: Services): Repositories {
-  return {};
+export function createRepositories(services: Services): Repositories {
+  const { clock, visible } = services;
+  const connection = new Connection(services);
+  const files = new CacheFiles(services.files);
+  const api = createMarketApi(call => connection.send(call));
+
+  return {
+    connection,
+    quotes: new QuoteRepository(api, clock, files),
+    news: new NewsRepository(api, clock, files),
+    search: api.search,
+    keepFresh: (refresh, everyMs) =>
+      keepFresh(connection, visible, refresh, everyMs),
+  };
 }
