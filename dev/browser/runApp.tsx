@@ -1,0 +1,24 @@
+import { createRoot } from 'react-dom/client';
+import App from '../../App';
+import { openStore } from '../../src/store/openStore';
+import { createRemote } from './remote';
+import { createBrowserServices } from './services';
+import { NotificationToast } from './standIns/NotificationToast';
+import { createStoredKnobs } from './standIns/storedKnobs';
+
+export function runApp(root: HTMLElement): void {
+  const knobs = createStoredKnobs();
+  const services = createBrowserServices(knobs);
+  const handle = openStore(services);
+  window.longwick = createRemote(knobs, services, handle);
+
+  createRoot(root).render(
+    <>
+      <App services={services} handle={handle} />
+      <NotificationToast
+        notifications={knobs.notifications}
+        onTap={services.notifier.tap}
+      />
+    </>,
+  );
+}

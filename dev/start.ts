@@ -1,0 +1,68 @@
+import { z } from 'zod';
+import { startPreview } from './browser/serve/startPreview';
+import { startDevBackend } from './server/startDevBackend';
+import { startSampleSource } from './source/startSampleSource';
+
+const port = (name: string, usual: number) => {
+  const message = `${name} must be a port number from 1 to 65535.`;
+  return z.coerce
+    .number(message)
+    .int(message)
+    .min(1, message)
+    .max(65535, message)
+    .default(usual);
+};
+
+const settingsSchema = z.object({
+  WEB_PORT: port('WEB_PORT', 8080),
+  PORT: port('PORT', 3000),
+  MARKET_FILES: z.string().optional(),
+  MARKET_DATA_URL: z
+    .url('MARKET_DATA_URL must be an address such as https://example.com.')
+    .optional(),
+  DATABASE_URL: z.string().optional(),
+});
+
+function readSettings() {
+  const given = Object.entries(process.env).filter(([, value]) => value);
+  const settings = settingsSchema.safeParse(Object.fromEntries(given));
+  if (!settings.success) {
+    throw new Error(settings.error.issues[0].message);
+  }
+  return settings.data;
+}
+
+const explainTakenPort =
+  (setting: string) => (error: { code?: string; port?: number }) => {
+    throw error.code === 'EADDRINUSE'
+      ? new Error(
+          `Port ${error.port} is taken: stop what is using it, or set ${setting} to another.`,
+        )
+      : error;
+  };
+
+async function start() {
+  const settings = readSettings();
+  const marketDataUrl =
+    settings.MARKET_DATA_URL ??
+    (await startSampleSource({ port: 0, files: settings.MARKET_FILES })).url;
+  const backend = await startDevBackend({
+    port: settings.PORT,
+    marketDataUrl,
+    databaseUrl: settings.DATABASE_URL,
+  }).catch(explainTakenPort('PORT'));
+
+  console.log(`The backend is at ${backend.url}. Building the app…`);
+  const address = await startPreview({
+    port: settings.WEB_PORT,
+    backendUrl: backend.url,
+    sampleData: !settings.MARKET_DATA_URL,
+  }).catch(explainTakenPort('WEB_PORT'));
+  console.log(`Longwick is ready at ${address}`);
+}
+
+// Every server lives in this one process, so Ctrl-C stops them all.
+start().catch((error: Error) => {
+  console.error(error.message);
+  process.exit(1);
+});
