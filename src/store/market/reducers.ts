@@ -1,1 +1,7 @@
-export const marketReducers = {};
+import { connectionSlice } from './connectionSlice';
+import { quotesSlice } from './quotesSlice';
+
+export const marketReducers = {
+  connection: connectionSlice.reducer,
+  quotes: quotesSlice.reducer,
+};

@@ -1,0 +1,28 @@
+import type { Quote } from '../../contract/market';
+import type { AppThunk } from '../types';
+import { quotesFetched, quotesRestored } from './quotesSlice';
+import { selectQuotedSymbols } from './selectors';
+
+export const restoreQuotes =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, { repositories }) => {
+    const held = await repositories.quotes.cache.open();
+    dispatch(quotesRestored([...held.values()]));
+  };
+
+/** Resolves with null when the request failed. The connection state says why. */
+export const fetchQuotes =
+  (symbols: readonly string[]): AppThunk<Promise<Quote[] | null>> =>
+  async (dispatch, getState, { repositories }) => {
+    const fresh = await repositories.quotes.fetch(symbols).catch(() => null);
+    if (fresh?.quotes.length) {
+      dispatch(quotesFetched(fresh));
+      await repositories.quotes.cache.save(selectQuotedSymbols(getState()));
+    }
+    return fresh && fresh.quotes;
+  };
+
+/** Fetches every followed symbol in one batch. Resolves with the fresh quotes, which are none after a failure. */
+export const refreshQuotes =
+  (): AppThunk<Promise<Quote[]>> => async (dispatch, getState) =>
+    (await dispatch(fetchQuotes(selectQuotedSymbols(getState())))) ?? [];

@@ -1,0 +1,43 @@
+import { createSelector } from '@reduxjs/toolkit';
+import max from 'lodash/max';
+import union from 'lodash/union';
+import type { Quote } from '../../contract/market';
+import type { ConnectionState } from '../../repositories/Connection';
+import {
+  selectAlertSymbols,
+  selectHeldSymbols,
+  selectWatchedSymbols,
+} from '../records/followed';
+import type { RootState } from '../types';
+import type { QuotesState } from './quotesSlice';
+
+export const selectConnection = (state: RootState): ConnectionState =>
+  state.connection;
+
+export const selectQuotes = (state: RootState): QuotesState['bySymbol'] =>
+  state.quotes.bySymbol;
+
+export const selectQuote = (
+  state: RootState,
+  symbol: string,
+): Quote | undefined => state.quotes.bySymbol[symbol];
+
+export const selectQuoteFetchedAt = (
+  state: RootState,
+  symbol: string,
+): number | null => state.quotes.fetchedAt[symbol] ?? null;
+
+export const selectQuotesFetchedAt = createSelector(
+  (state: RootState) => state.quotes.fetchedAt,
+  times => max(Object.values(times)) ?? null,
+);
+
+/** Every symbol that a refresh asks for. */
+export const selectQuotedSymbols = createSelector(
+  selectWatchedSymbols,
+  selectHeldSymbols,
+  selectAlertSymbols,
+  (state: RootState) => state.quotes.viewers,
+  (watched, held, alerted, viewers) =>
+    union(watched, held, alerted, Object.keys(viewers)),
+);
