@@ -1,3 +1,14 @@
 import type { Unsubscribe } from '../../types';
+import type { AppThunk } from '../types';
+import { refreshPremium } from './purchases';
 
-export const startPremium = () => (): Unsubscribe => () => {};
+/** A subscription starts and ends outside the app, so ask at launch, on each return and on reconnecting. */
+export const startPremium =
+  (): AppThunk<Unsubscribe> =>
+  (dispatch, _getState, { services }) => {
+    dispatch(refreshPremium());
+    const stops = [services.visible, services.online].map(signal =>
+      signal.subscribe(on => on && dispatch(refreshPremium())),
+    );
+    return () => stops.forEach(stop => stop());
+  };
