@@ -1,0 +1,21 @@
+export { findProblem, findRemovalProblem } from './check';
+export { buildHolding, type Holding } from './holding';
+export { byDateAndEntry, nextEntryStamp } from './order';
+export { sharesAround, sharesAt } from './preview';
+export { markIn, pairsBetween, type Quotes } from './prices';
+export { cashFlow, faultInTerms, grossAmount, NO_TERMS, TRADES } from './terms';
+export { totalHoldings, type Total, type Totals } from './totals';
+export {
+  SIDES,
+  type Entry,
+  type Problem,
+  type Reason,
+  type Side,
+  type Terms,
+} from './types';
+export {
+  isClosed,
+  summarizeHolding,
+  valueBook,
+  type BookFigures,
+} from './valuation';
