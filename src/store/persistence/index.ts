@@ -1,0 +1,2 @@
+export { retrySave, selectSaveFailed } from './saving';
+export { UnreadableData } from './UnreadableData';

@@ -1,0 +1,49 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import type { RecordKind } from '../../contract/records';
+import type { Live } from '../../types';
+import type { RootState } from '../types';
+import {
+  findRecord,
+  tableOf,
+  type Page,
+  type StoredRecord,
+  type Table,
+} from './table';
+
+const toLive = weakMapMemoize(
+  ({ data, id, updatedAt }: StoredRecord): unknown => ({
+    ...data,
+    id,
+    updatedAt,
+  }),
+);
+
+const liveInPage = weakMapMemoize((page: Page) =>
+  Object.values(page)
+    .filter(record => record.deletedAt === null)
+    .map(record => toLive(record)),
+);
+
+const liveInTable = weakMapMemoize((table: Table) =>
+  table.flatMap(page => liveInPage(page)),
+);
+
+/**
+ * A kind's records that are not deleted, in the order that this phone first saw them.
+ * The array changes only with that kind, and an unchanged record keeps its object.
+ */
+export function selectLive<K extends RecordKind>(
+  state: RootState,
+  kind: K,
+): Live<K>[] {
+  return liveInTable(tableOf(state.records, kind)) as Live<K>[];
+}
+
+export function selectRecord<K extends RecordKind>(
+  state: RootState,
+  kind: K,
+  id: string,
+): Live<K> | undefined {
+  const record = findRecord(state.records, { kind, id });
+  return record?.deletedAt === null ? (toLive(record) as Live<K>) : undefined;
+}

@@ -1,0 +1,15 @@
+import { combineReducers } from '@reduxjs/toolkit';
+import { accountSlice } from './account/accountSlice';
+import { deviceSlice } from './deviceSlice';
+import { marketReducers } from './market/reducers';
+import { savingSlice } from './persistence/savingSlice';
+import { recordsReducer, shelfReducer } from './records/reducers';
+
+export const rootReducer = combineReducers({
+  records: recordsReducer,
+  shelf: shelfReducer,
+  device: deviceSlice.reducer,
+  account: accountSlice.reducer,
+  saving: savingSlice.reducer,
+  ...marketReducers,
+});
