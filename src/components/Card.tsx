@@ -1,0 +1,20 @@
+import { View, type ViewProps } from 'react-native';
+import { cardStyles } from './styles/Card.styles';
+import { useStyles } from './useStyles';
+
+interface Props extends ViewProps {
+  /** Drops the padding, for a card of rows. */
+  flush?: boolean;
+}
+
+export function Card({ flush, style, ...rest }: Props) {
+  const styles = useStyles(cardStyles);
+  return (
+    <View {...rest} style={[styles.card, !flush && styles.padded, style]} />
+  );
+}
+
+/** The line between a card's rows. */
+export function Divider() {
+  return <View style={useStyles(cardStyles).divider} />;
+}

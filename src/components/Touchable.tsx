@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { TouchableRipple, type TouchableRippleProps } from 'react-native-paper';
+import { buttonStyles } from './styles/Button.styles';
+import { useStyles } from './useStyles';
+
+export interface TouchableProps
+  extends Omit<TouchableRippleProps, 'children' | 'style' | 'ref'> {
+  /** Marks a button that is switched on. */
+  selected?: boolean;
+  style?: StyleProp<ViewStyle>;
+  /** Lays out the children. */
+  contentStyle?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** A button with any content. It is at least a thumb's size, and shows that it was pressed. */
+export function Touchable({
+  selected,
+  style,
+  contentStyle,
+  children,
+  ...rest
+}: TouchableProps) {
+  const styles = useStyles(buttonStyles);
+  return (
+    <TouchableRipple
+      role="button"
+      borderless
+      aria-pressed={selected}
+      accessibilityState={{ selected }}
+      {...rest}
+      style={[styles.target, rest.disabled && styles.disabled, style]}
+    >
+      <View style={[styles.targetContent, contentStyle]}>{children}</View>
+    </TouchableRipple>
+  );
+}

@@ -1,0 +1,46 @@
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Sheet, type SheetBasics } from './Sheet';
+
+interface Props extends SheetBasics {
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+  onConfirm(): void;
+}
+
+/** Asks a yes-or-no question. Yes calls `onClose`, then `onConfirm`. */
+export function ConfirmSheet({
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  destructive,
+  onConfirm,
+  ...sheet
+}: Props) {
+  const footer = (
+    <>
+      <Button
+        grow
+        kind="outlined"
+        label={cancelLabel}
+        onPress={sheet.onClose}
+      />
+      <Button
+        grow
+        kind={destructive ? 'danger' : 'filled'}
+        label={confirmLabel}
+        onPress={() => {
+          sheet.onClose();
+          onConfirm();
+        }}
+      />
+    </>
+  );
+  return (
+    <Sheet {...sheet} footer={footer}>
+      <AppText color="secondaryText">{message}</AppText>
+    </Sheet>
+  );
+}

@@ -1,0 +1,80 @@
+import once from 'lodash/once';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
+import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
+import { SCRIM_OPACITY, sheetStyles } from '../styles/Sheet.styles';
+import { useTheme } from '../ThemeScope';
+import { useStableCallback } from '../useStableCallback';
+import { useStyles } from '../useStyles';
+import { SheetTurns } from './SheetTurns';
+
+/** Of the library's `CloseRequestType`, which it does not export. */
+const BACK_PRESS = 1;
+
+interface Props {
+  leaving: boolean;
+  /** The user asked to close it: on purpose with the back key, or perhaps by a stray swipe or tap. */
+  onDismiss(deliberate: boolean): void;
+  onGone(): void;
+  children: ReactNode;
+}
+
+/** A sheet's panel and scrim. It rises when mounted, and slides away once `leaving`. */
+export function SheetSurface({ leaving, onDismiss, onGone, children }: Props) {
+  const { colors } = useTheme();
+  const styles = useStyles(sheetStyles);
+  const sheet = useRef<ActionSheetRef>(null);
+  const [reportGone] = useState(() => once(onGone));
+
+  // Its owner has usually cleared what it showed by now, so it leaves with the content that it last had.
+  const content = useRef(children);
+  if (!leaving) {
+    content.current = children;
+  }
+
+  useEffect(() => {
+    // The library only makes room for a keyboard that opens after it does.
+    Keyboard.dismiss();
+    sheet.current?.show();
+    return () => {
+      reportGone();
+    };
+  }, [reportGone]);
+
+  useEffect(() => {
+    if (leaving) {
+      sheet.current?.hide();
+    }
+  }, [leaving]);
+
+  // Always refuses, so that the owner's `open` alone decides.
+  const requestClose = useStableCallback((cause: number) => {
+    if (!leaving) {
+      onDismiss(cause === BACK_PRESS);
+    }
+    return false;
+  });
+
+  return (
+    <ActionSheet
+      ref={sheet}
+      gestureEnabled
+      disableElevation
+      onRequestClose={requestClose}
+      onClose={reportGone}
+      overlayColor={colors.scrim}
+      defaultOverlayOpacity={SCRIM_OPACITY}
+      backdropProps={{ accessible: false, tabIndex: -1 }}
+      containerStyle={styles.panel}
+      indicatorStyle={styles.grip}
+      testIDs={{ sheet: 'sheet', backdrop: 'sheet-backdrop' }}
+    >
+      <View
+        onAccessibilityEscape={() => onDismiss(true)}
+        style={[styles.content, leaving && styles.leaving]}
+      >
+        <SheetTurns>{content.current}</SheetTurns>
+      </View>
+    </ActionSheet>
+  );
+}

@@ -1,0 +1,18 @@
+import { StyleSheet } from 'react-native';
+import type { Theme } from '../../theme';
+
+export const cardStyles = ({ colors, radius, space, shadow }: Theme) =>
+  StyleSheet.create({
+    card: {
+      backgroundColor: colors.surface,
+      borderRadius: radius.lg,
+      boxShadow: shadow,
+      overflow: 'hidden',
+    },
+    padded: { padding: space.md },
+    divider: {
+      height: StyleSheet.hairlineWidth,
+      backgroundColor: colors.border,
+    },
+    sectionLabel: { marginTop: space.sm },
+  });

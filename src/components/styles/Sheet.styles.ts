@@ -1,0 +1,55 @@
+import { StyleSheet } from 'react-native';
+import type { Theme } from '../../theme';
+
+export const SCRIM_OPACITY = 0.5;
+
+/** Keeps a sheet in landscape readable, and clear of the notch. */
+const WIDEST = 560;
+/** A tall sheet shrinks from this to fit the screen and the keyboard. */
+const TALLEST = 680;
+
+export const sheetStyles = ({ colors, radius, shadow, space }: Theme) =>
+  StyleSheet.create({
+    panel: {
+      maxWidth: WIDEST,
+      backgroundColor: colors.surface,
+      borderTopLeftRadius: radius.lg + radius.md,
+      borderTopRightRadius: radius.lg + radius.md,
+      boxShadow: shadow,
+    },
+    grip: {
+      width: space.xl,
+      height: space.xs,
+      marginTop: space.sm,
+      marginBottom: 0,
+      backgroundColor: colors.outline,
+    },
+    content: { flexShrink: 1 },
+    leaving: { pointerEvents: 'none' },
+    tall: { height: TALLEST },
+    titleRow: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      paddingLeft: space.md,
+      padding: space.xs,
+    },
+    titles: { flex: 1 },
+    header: {
+      paddingHorizontal: space.md,
+      paddingBottom: space.sm,
+      gap: space.sm,
+    },
+    body: { flexGrow: 1, paddingBottom: space.sm },
+    padded: {
+      paddingHorizontal: space.md,
+      paddingBottom: space.md,
+      gap: space.md,
+    },
+    footer: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: space.sm,
+      padding: space.md,
+      paddingTop: space.sm,
+    },
+  });

@@ -1,0 +1,37 @@
+import { StyleSheet } from 'react-native';
+import type { Theme } from '../../theme';
+
+const THUMB = 22;
+const INSET = 3;
+const TRAVEL = 18;
+
+export const slide = {
+  transitionProperty: 'transform',
+  transitionDuration: 150,
+} as const;
+
+export const toggleStyles = ({ colors, radius, space }: Theme) =>
+  StyleSheet.create({
+    alone: { alignSelf: 'stretch', paddingHorizontal: space.md },
+    track: {
+      width: THUMB + TRAVEL + 2 * INSET,
+      padding: INSET,
+      borderRadius: radius.round,
+      boxShadow: `inset 0 0 0 2px ${colors.outline}`,
+    },
+    trackOn: {
+      backgroundColor: colors.accentStrong,
+      boxShadow: `inset 0 0 0 2px ${colors.accentStrong}`,
+    },
+    thumb: {
+      width: THUMB,
+      height: THUMB,
+      borderRadius: radius.round,
+      backgroundColor: colors.outline,
+      transform: [{ translateX: 0 }, { scale: 0.7 }],
+    },
+    thumbOn: {
+      backgroundColor: colors.onAccent,
+      transform: [{ translateX: TRAVEL }, { scale: 1 }],
+    },
+  });

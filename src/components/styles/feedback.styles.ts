@@ -1,0 +1,61 @@
+import { StyleSheet } from 'react-native';
+import type { Theme } from '../../theme';
+import { ADD_BUTTON_CLEARANCE } from './Button.styles';
+
+const BADGE = 72;
+const MESSAGE_WIDTH = 300;
+const ACTION_WIDTH = 160;
+
+export const feedbackStyles = ({
+  colors,
+  font,
+  radius,
+  space,
+  touchTarget,
+}: Theme) =>
+  StyleSheet.create({
+    notice: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      paddingLeft: space.md,
+      paddingRight: space.sm,
+    },
+    warning: { backgroundColor: colors.noticeTint },
+    info: { backgroundColor: colors.accentTint },
+    inset: { borderRadius: radius.md },
+    noticeText: { flex: 1, padding: space.sm },
+    noticeAction: { paddingHorizontal: space.sm },
+    track: {
+      height: space.xs,
+      borderRadius: radius.round,
+      backgroundColor: colors.accentTint,
+      overflow: 'hidden',
+    },
+    done: { flex: 1, backgroundColor: colors.accent },
+    status: {
+      flexGrow: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: space.sm,
+      padding: space.lg,
+    },
+    badge: {
+      width: BADGE,
+      height: BADGE,
+      alignItems: 'center',
+      justifyContent: 'center',
+      marginBottom: space.sm,
+      borderRadius: radius.round,
+      backgroundColor: colors.accentTint,
+    },
+    message: { maxWidth: MESSAGE_WIDTH },
+    statusAction: { marginTop: space.md, minWidth: ACTION_WIDTH },
+    // Above both the tab bar and the add button.
+    toastPlace: { bottom: touchTarget + ADD_BUTTON_CLEARANCE },
+    toast: { marginHorizontal: space.md, borderRadius: radius.md },
+    toastAction: { minHeight: touchTarget, paddingHorizontal: space.sm },
+    toastActionLabel: {
+      fontFamily: font.bold,
+      textDecorationLine: 'underline',
+    },
+  });
