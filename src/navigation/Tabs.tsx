@@ -1,0 +1,74 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, useStyles, useTheme, type IconName } from '../components';
+import { AlertsScreen } from '../screens/Alerts/AlertsScreen';
+import { NewsScreen } from '../screens/News/NewsScreen';
+import { PortfolioScreen } from '../screens/Portfolio/PortfolioScreen';
+import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { WatchScreen } from '../screens/Watch/WatchScreen';
+import { guardScreen } from './components/CrashBoundary';
+import { TAB_BAR_HEIGHT, navigationStyles } from './styles/navigation.styles';
+import type { TabRoutes } from './types';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+function withIcon(name: IconName): BottomTabNavigationOptions {
+  return {
+    tabBarIcon: ({ focused }) => (
+      <Icon name={name} color={focused ? 'accentStrong' : 'secondaryText'} />
+    ),
+  };
+}
+
+export function Tabs() {
+  const { colors } = useTheme();
+  const styles = useStyles(navigationStyles);
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenLayout={guardScreen}
+      screenOptions={({ navigation, route }) => ({
+        headerShown: false,
+        tabBarAccessibilityLabel: route.name,
+        tabBarActiveTintColor: colors.accentStrong,
+        tabBarInactiveTintColor: colors.secondaryText,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: styles.tabLabel,
+        tabBarIconStyle: [
+          styles.tabIcon,
+          navigation.isFocused() && styles.currentTabIcon,
+        ],
+        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+      })}
+    >
+      <Tab.Screen
+        name="Watch"
+        component={WatchScreen}
+        options={withIcon('eye-outline')}
+      />
+      <Tab.Screen
+        name="Portfolio"
+        component={PortfolioScreen}
+        options={withIcon('briefcase-outline')}
+      />
+      <Tab.Screen
+        name="News"
+        component={NewsScreen}
+        options={withIcon('newspaper-variant-outline')}
+      />
+      <Tab.Screen
+        name="Alerts"
+        component={AlertsScreen}
+        options={withIcon('bell-outline')}
+      />
+      <Tab.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={withIcon('cog-outline')}
+      />
+    </Tab.Navigator>
+  );
+}
