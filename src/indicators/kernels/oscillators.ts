@@ -1,0 +1,153 @@
+import type { PriceColumns } from '../../types';
+import {
+  derive,
+  emptyColumn,
+  firstValueAt,
+  ratio,
+  subtract,
+  type Column,
+} from './columns';
+import { positionIn, trueRange, typicalPrice } from './ranges';
+import { ema, wilder } from './smoothing';
+import { sma } from './windows';
+
+/** Scales CCI so that most values fall within ±100. */
+const LAMBERT_CONSTANT = 0.015;
+
+/** Sums of prices that differ by less than this share differ only by rounding. */
+const ROUNDING = 1e-14;
+
+/** Zeros, for a measure of movement, which the first bar lacks. */
+function noMoves(length: number): Column {
+  return new Float64Array(length).fill(NaN, 0, 1);
+}
+
+export function relativeStrength(values: Column, period: number): Column {
+  const { length } = values;
+  const out = emptyColumn(length);
+  const decay = 1 - 1 / period;
+  let gains = 0;
+  let losses = 0;
+  let strength = 50;
+  for (let i = 1; i < length; i++) {
+    const move = values[i] - values[i - 1];
+    if (i > period) {
+      gains *= decay;
+      losses *= decay;
+    }
+    // With no move both sums shrink alike: dividing again would only add noise.
+    if (move !== 0) {
+      if (move > 0) {
+        gains += move;
+      } else {
+        losses -= move;
+      }
+      strength = 100 * (gains / (gains + losses));
+    }
+    if (i >= period) {
+      out[i] = strength;
+    }
+  }
+  return out;
+}
+
+export function stochasticLines(
+  position: Column,
+  { smoothK, smoothD }: Record<'smoothK' | 'smoothD', number>,
+): Record<'k' | 'd', Column> {
+  const k = sma(position, smoothK);
+  return { k, d: sma(k, smoothD) };
+}
+
+export function signalAndHistogram(
+  line: Column,
+  period: number,
+): Record<'signal' | 'histogram', Column> {
+  const signal = ema(line, period);
+  return { signal, histogram: subtract(line, signal) };
+}
+
+/** Mean absolute deviation has no running form, so each window is summed in full. */
+export function commodityChannel(bars: PriceColumns, period: number): Column {
+  const price = typicalPrice(bars);
+  const means = sma(price, period);
+  const { length } = price;
+  const out = emptyColumn(length);
+  for (let i = firstValueAt(means); i < length; i++) {
+    const mean = means[i];
+    let total = 0;
+    for (let k = i - period + 1; k <= i; k++) {
+      const value = price[k];
+      total += value > mean ? value - mean : mean - value;
+    }
+    const spread = total / period;
+    out[i] =
+      spread > mean * ROUNDING
+        ? (price[i] - mean) / (LAMBERT_CONSTANT * spread)
+        : 0;
+  }
+  return out;
+}
+
+export function directionalMovement(
+  bars: PriceColumns,
+  period: number,
+): Record<'adx' | 'plusDi' | 'minusDi', Column> {
+  const { high, low } = bars;
+  const { length } = high;
+  const rises = noMoves(length);
+  const falls = noMoves(length);
+  for (let i = 1; i < length; i++) {
+    const top = high[i];
+    const rise = top - high[i - 1];
+    const fall = low[i - 1] - low[i];
+    if (rise > 0 && rise - fall > top * ROUNDING) {
+      rises[i] = rise;
+    } else if (fall > 0 && fall - rise > top * ROUNDING) {
+      falls[i] = fall;
+    }
+  }
+  const range = wilder(trueRange(bars).fill(NaN, 0, 1), period);
+  const percent = { scale: 100, neutral: 0 };
+  const plusDi = ratio(wilder(rises, period), range, percent);
+  const minusDi = ratio(wilder(falls, period), range, percent);
+  const spread = derive(plusDi, i => {
+    const plus = plusDi[i];
+    const minus = minusDi[i];
+    return plus === minus ? 0 : 100 * (Math.abs(plus - minus) / (plus + minus));
+  });
+  return { adx: wilder(spread, period), plusDi, minusDi };
+}
+
+export function moneyFlowIndex(bars: PriceColumns, period: number): Column {
+  const price = typicalPrice(bars);
+  const inflow = noMoves(price.length);
+  const flow = noMoves(price.length);
+  for (let i = 1; i < price.length; i++) {
+    const move = price[i] - price[i - 1];
+    if (Math.abs(move) > price[i] * ROUNDING) {
+      flow[i] = price[i] * bars.volume[i];
+      inflow[i] = move > 0 ? flow[i] : 0;
+    }
+  }
+  return ratio(sma(inflow, period), sma(flow, period), {
+    scale: 100,
+    neutral: 50,
+  });
+}
+
+/** All of a bar's volume when it closes at its high, and minus all at its low. */
+export function moneyFlowVolume(bars: PriceColumns): Column {
+  const position = positionIn(bars, bars.close);
+  return derive(position, i => (2 * position[i] - 1) * bars.volume[i]);
+}
+
+/** Empty where the window has no volume. */
+export function volumeWeighted(
+  price: Column,
+  volume: Column,
+  period: number,
+): Column {
+  const turnover = derive(price, i => price[i] * volume[i]);
+  return ratio(sma(turnover, period), sma(volume, period), { neutral: NaN });
+}
