@@ -24,6 +24,7 @@ export const currencySchema = z
   .regex(/^[A-Za-z]{3}$/, 'must be a three-letter currency code');
 
 export function isCurrencyPair(symbol: string): boolean {
+  'worklet';
   return /^[A-Z]{3}\/[A-Z]{3}$/.test(symbol);
 }
 
