@@ -4,7 +4,7 @@ import type { StackRoutes } from './types';
 
 /** Anything that is no symbol becomes empty, which `guardSymbolScreen` explains. */
 const parse = {
-  symbol: (text: string) => symbolSchema.safeParse(text).data ?? '',
+  symbol: (text: string): string => symbolSchema.safeParse(text).data ?? '',
 };
 
 /** Only screens that are listed here can be opened by a link. Articles and forms cannot. */

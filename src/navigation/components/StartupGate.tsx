@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { FailureView, useStyles } from '../../components';
 import { startApp } from '../../store/startApp';
 import type { StoreHandle } from '../../store/types';
+import { navigationStyles } from '../styles/navigation.styles';
 
 /** A bare page, for what is shown outside any screen. */
 export function Backdrop({ children }: { children?: ReactNode }) {
