@@ -4,6 +4,7 @@ import { deviceSlice } from './deviceSlice';
 import { marketReducers } from './market/reducers';
 import { savingSlice } from './persistence/savingSlice';
 import { recordsReducer, shelfReducer } from './records/reducers';
+import { syncSlice } from './sync/syncSlice';
 
 export const rootReducer = combineReducers({
   records: recordsReducer,
@@ -11,5 +12,6 @@ export const rootReducer = combineReducers({
   device: deviceSlice.reducer,
   account: accountSlice.reducer,
   saving: savingSlice.reducer,
+  sync: syncSlice.reducer,
   ...marketReducers,
 });

@@ -3,6 +3,7 @@ import { startAlerts } from './alerts/startAlerts';
 import { startMarket } from './market/startMarket';
 import { startSaving } from './persistence/saving';
 import { startPremium } from './premium/startPremium';
+import { startSync } from './sync/startSync';
 import type { AppThunk } from './types';
 
 /** Starts everything that runs while the app is open. Call it after the store has loaded. */
@@ -13,6 +14,7 @@ export const startApp = (): AppThunk<Unsubscribe> => dispatch => {
     dispatch(startAlerts()),
     dispatch(startMarket()),
     dispatch(startPremium()),
+    dispatch(startSync()),
   ];
   return () => stops.forEach(stop => stop());
 };

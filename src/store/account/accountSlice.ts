@@ -1,25 +1,28 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 export interface Owner {
   userId: string;
   email: string;
 }
 
-export interface AccountState {
-  /** Whose records these are. It outlasts a sign-out, and is null until the first sign-in. */
-  owner: Owner | null;
-  session: 'none' | 'active' | 'expired';
+interface SyncProgress {
   /** The server's count of the owner's changes, up to which this phone holds them all. */
-  revision: number | null;
+  revision: number;
   /** The server's time less the phone's. */
   clockOffsetMs: number;
   lastSyncAt: number | null;
 }
 
+export interface AccountState extends SyncProgress {
+  /** Whose records these are. It outlasts a sign-out, and is null until the first sign-in. */
+  owner: Owner | null;
+  session: 'none' | 'active' | 'expired';
+}
+
 const initialState: AccountState = {
   owner: null,
   session: 'none',
-  revision: null,
+  revision: 0,
   clockOffsetMs: 0,
   lastSyncAt: null,
 };
@@ -27,5 +30,32 @@ const initialState: AccountState = {
 export const accountSlice = createSlice({
   name: 'account',
   initialState,
-  reducers: {},
+  reducers: {
+    signedIn(state, { payload: owner }: PayloadAction<Owner>) {
+      if (owner.userId !== state.owner?.userId) {
+        state.revision = 0;
+        state.lastSyncAt = null;
+      }
+      state.owner = owner;
+      state.session = 'active';
+    },
+    signedOut(state) {
+      state.session = 'none';
+    },
+    sessionExpired(state) {
+      state.session = 'expired';
+    },
+    accountDeleted: ({ clockOffsetMs }) => ({ ...initialState, clockOffsetMs }),
+    syncProgressed(state, { payload }: PayloadAction<Partial<SyncProgress>>) {
+      Object.assign(state, payload);
+    },
+  },
 });
+
+export const {
+  signedIn,
+  signedOut,
+  sessionExpired,
+  accountDeleted,
+  syncProgressed,
+} = accountSlice.actions;

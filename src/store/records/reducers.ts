@@ -1,7 +1,7 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 import { putRecords, type StoredRecord, type Tables } from './table';
 
-/** Records set aside while another account uses the phone, by their owner's id. */
+/** Records set aside while another account uses the phone, by their owner's address. */
 export type Shelf = Readonly<Record<string, Tables>>;
 
 export const recordsPut = createAction<StoredRecord[]>('records/put');

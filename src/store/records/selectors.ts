@@ -10,18 +10,22 @@ import {
   type Table,
 } from './table';
 
-const toLive = weakMapMemoize(
-  ({ data, id, updatedAt }: StoredRecord): unknown => ({
-    ...data,
-    id,
-    updatedAt,
-  }),
-);
+/** Keyed by `data`, so that the server's receipt for a record does not look like an edit. */
+const liveByData = new WeakMap<object, { id: string; updatedAt: string }>();
+
+function toLive({ data, id, updatedAt }: StoredRecord): unknown {
+  let live = liveByData.get(data);
+  if (live?.updatedAt !== updatedAt || live.id !== id) {
+    live = { ...data, id, updatedAt };
+    liveByData.set(data, live);
+  }
+  return live;
+}
 
 const liveInPage = weakMapMemoize((page: Page) =>
   Object.values(page)
     .filter(record => record.deletedAt === null)
-    .map(record => toLive(record)),
+    .map(toLive),
 );
 
 const liveInTable = weakMapMemoize((table: Table) =>

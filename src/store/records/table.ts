@@ -1,5 +1,5 @@
 /** A record as the phone keeps it. Its kind and fields may come from a newer release. */
-export interface StoredRecord {
+export type StoredRecord = {
   kind: string;
   id: string;
   updatedAt: string;
@@ -9,7 +9,7 @@ export interface StoredRecord {
   unsent?: true;
   /** Why the server would not take this version. */
   refusal?: string;
-}
+};
 
 export type Page = Readonly<Record<string, StoredRecord>>;
 
@@ -26,6 +26,14 @@ const NO_PAGES: Table = [];
 
 export function tableOf(tables: Tables, kind: string): Table {
   return Array.isArray(tables[kind]) ? tables[kind] : NO_PAGES;
+}
+
+export function recordsOf(tables: Tables, kind: string): StoredRecord[] {
+  return tableOf(tables, kind).flatMap(page => Object.values(page));
+}
+
+export function allRecords(tables: Tables): StoredRecord[] {
+  return Object.keys(tables).flatMap(kind => recordsOf(tables, kind));
 }
 
 function pageHolding(table: Table, id: string): number {

@@ -5,6 +5,7 @@ import {
 } from '../../contract/records';
 import type { AppThunk } from '../types';
 import { recordsPut } from './reducers';
+import { correctedNow, earliestTime, stamped } from './stamps';
 import { findRecord, type StoredRecord } from './table';
 
 export interface RecordKey {
@@ -15,18 +16,6 @@ export interface RecordKey {
 export type RecordDraft = {
   [K in RecordKind]: { kind: K; id: string; data: RecordData<K> };
 }[RecordKind];
-
-/** The phone's time, corrected by the server's as of the last sync. */
-export const correctedNow =
-  (): AppThunk<number> =>
-  (_dispatch, getState, { services }) =>
-    services.clock.now() + getState().account.clockOffsetMs;
-
-/** A write always outranks the version that it replaces, even when the clock has gone back. */
-function stampAfter(previous: StoredRecord | undefined, now: number): string {
-  const earliest = previous ? Date.parse(previous.updatedAt) + 1 : now;
-  return new Date(Math.max(now, earliest)).toISOString();
-}
 
 /** The draft gives the fields that this release knows. Those that a newer release added stay. */
 function dataOf(
@@ -48,14 +37,14 @@ export const saveRecords =
     const now = dispatch(correctedNow());
     const saved = drafts.map((draft): StoredRecord => {
       const previous = findRecord(records, draft);
-      return {
-        kind: draft.kind,
-        id: draft.id,
-        updatedAt: stampAfter(previous, now),
-        deletedAt: null,
-        data: dataOf(draft, previous),
-        unsent: true,
-      };
+      const { kind, id } = draft;
+      const record = { ...previous, kind, id, data: dataOf(draft, previous) };
+      const earliest = earliestTime(
+        records,
+        { kind, id, deleted: false },
+        previous,
+      );
+      return stamped(record, Math.max(now, earliest), false);
     });
     dispatch(recordsPut(saved));
   };
@@ -71,11 +60,12 @@ export const deleteRecords =
       if (previous?.deletedAt !== null) {
         return [];
       }
-      const { kind, id, data } = previous;
-      const stamp = stampAfter(previous, now);
-      return [
-        { kind, id, updatedAt: stamp, deletedAt: stamp, data, unsent: true },
-      ];
+      const earliest = earliestTime(
+        records,
+        { ...key, deleted: true },
+        previous,
+      );
+      return [stamped(previous, Math.max(now, earliest), true)];
     });
     dispatch(recordsPut(deleted));
   };
