@@ -80,6 +80,7 @@ export const recordDataSchemas = {
         id: z.string(),
         params: z.record(z.string(), z.unknown()),
         pane: z.number(),
+        color: z.string().optional(),
       }),
     ),
   }),
