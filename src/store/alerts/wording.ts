@@ -1,4 +1,3 @@
-import Decimal from 'decimal.js';
 import { isCurrencyPair, type Quote } from '../../contract/market';
 import type { LocalNotification } from '../../services/types';
 import type { CurrencyDisplay, PriceAlert } from '../../types';
@@ -10,8 +9,6 @@ import {
   priceDecimals,
 } from '../../utils/format';
 import type { AlertRule } from './rules';
-
-const MOST_TYPED_DECIMALS = 8;
 
 /** How a symbol's prices are written. The currency is unknown until it has a quote. */
 interface PriceStyle {
@@ -47,8 +44,8 @@ export function describeRule(
   if (condition === 'pctChange') {
     return `Day change beyond ±${formatQuantity(value)}%`;
   }
-  const typed = new Decimal(value).toDP(MOST_TYPED_DECIMALS).decimalPlaces();
-  const level = writePrice(value, { symbol, currency, display }, typed);
+  const [, typed = ''] = formatQuantity(value).split('.');
+  const level = writePrice(value, { symbol, currency, display }, typed.length);
   return `Price ${condition} ${level}`;
 }
 

@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { AppText, Card, Touchable, useStyles } from '../../components';
+import type { NewsItem } from '../../contract/market';
+import { useServices } from '../../services/ServicesContext';
+import { formatInstant } from '../../utils/formatDate';
+import { newsRowStyles } from './styles/NewsRow.styles';
+
+const HEADLINE_LINES = 4;
+const SUMMARY_LINES = 3;
+
+/** One headline's card, which opens the article. */
+export function NewsRow({ item }: { item: NewsItem }) {
+  const navigation = useNavigation();
+  const { clock } = useServices();
+  const styles = useStyles(newsRowStyles);
+  const { url, source } = item;
+  return (
+    <Card flush>
+      <Touchable
+        testID="news-row"
+        accessibilityHint="Opens the article"
+        onPress={() => navigation.navigate('Article', { url, source })}
+        contentStyle={styles.content}
+      >
+        <AppText weight="bold" numberOfLines={HEADLINE_LINES}>
+          {item.headline}
+        </AppText>
+        {item.summary ? (
+          <AppText
+            variant="small"
+            color="secondaryText"
+            numberOfLines={SUMMARY_LINES}
+          >
+            {item.summary}
+          </AppText>
+        ) : null}
+        <View style={styles.byline}>
+          {item.symbol && (
+            <View style={styles.symbol}>
+              <AppText variant="caption" weight="bold" color="accentStrong">
+                {item.symbol}
+              </AppText>
+            </View>
+          )}
+          <AppText
+            variant="caption"
+            weight="medium"
+            numberOfLines={1}
+            style={styles.source}
+          >
+            {source}
+          </AppText>
+          <AppText variant="caption" color="secondaryText">
+            {formatInstant(item.publishedAt, clock.now())}
+          </AppText>
+        </View>
+      </Touchable>
+    </Card>
+  );
+}

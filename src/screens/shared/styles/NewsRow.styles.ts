@@ -1,0 +1,21 @@
+import { StyleSheet } from 'react-native';
+import type { Theme } from '../../../theme';
+
+export const newsRowStyles = ({ colors, radius, space }: Theme) =>
+  StyleSheet.create({
+    content: { padding: space.md, gap: space.xs },
+    byline: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      columnGap: space.sm,
+      rowGap: space.xs,
+      marginTop: space.xs,
+    },
+    symbol: {
+      paddingHorizontal: space.xs,
+      borderRadius: radius.sm,
+      backgroundColor: colors.accentTint,
+    },
+    source: { flexShrink: 1 },
+  });
