@@ -28,8 +28,10 @@ export class CacheFiles {
       .catch(() => null);
   }
 
-  write(path: string, value: unknown): Promise<void> {
-    return this.store.write(path, seal(value));
+  /** The file appears whole or not at all. Its name must be new. */
+  async create(folder: string, name: string, value: unknown): Promise<void> {
+    await this.store.write(`${folder}/${DRAFT}`, seal(value));
+    await this.store.move(`${folder}/${DRAFT}`, `${folder}/${name}`);
   }
 
   readDocument<T>(folder: string): Promise<T | null> {
@@ -43,9 +45,7 @@ export class CacheFiles {
   writeDocument(folder: string, value: unknown): Promise<void> {
     return this.inTurn(folder, async () => {
       const old = await this.store.list(folder);
-      const draft = `${folder}/${DRAFT}`;
-      await this.write(draft, value);
-      await this.store.move(draft, `${folder}/${newestGeneration(old) + 1}`);
+      await this.create(folder, String(newestGeneration(old) + 1), value);
       for (const { name } of old) {
         await this.store.remove(`${folder}/${name}`);
       }
@@ -61,6 +61,11 @@ export class CacheFiles {
       entry.isFolder ? this.bytesIn(`${folder}/${entry.name}`) : entry.bytes,
     );
     return sum(await Promise.all(sizes));
+  }
+
+  /** Resolves when the tasks begun so far have ended. */
+  async settled(): Promise<void> {
+    await Promise.all([...this.turns.values()]);
   }
 
   /** Runs the tasks of one folder one after another. */

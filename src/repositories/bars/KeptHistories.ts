@@ -1,0 +1,101 @@
+import clamp from 'lodash/clamp';
+import pickBy from 'lodash/pickBy';
+import PQueue from 'p-queue';
+import { shallowEqual } from 'react-redux';
+import { toCalendarDate, type CalendarDate } from '../../contract/calendar';
+import { Observable } from '../Observable';
+import type { BarRepository } from './BarRepository';
+import { runEnd, runLength, runStart, type Runs } from './run';
+import type { SymbolHistory } from './SymbolHistory';
+
+const AT_A_TIME = 2;
+
+/** `unsaved` means that the bars came and the disk would not take them. */
+export type KeptState =
+  | { phase: 'downloading' | 'interrupted' | 'unsaved'; fraction: number }
+  | { phase: 'complete'; count: number; since: CalendarDate };
+
+/** One page of months reaches back 83 years, and so tells how far the days have to go. */
+function fractionHeld({ D: days, M: months }: Runs): number {
+  if (!days || !months) {
+    return 0;
+  }
+  const whole = runEnd(days) - runStart(months) + 1;
+  return clamp((runEnd(days) - runStart(days)) / whole, 0, 1);
+}
+
+/** Downloads kept symbols' whole daily histories. Each page is saved as it comes, so a download resumes where it stopped. */
+export class KeptHistories extends Observable<
+  Record<string, KeptState | undefined>
+> {
+  private readonly queue = new PQueue({ concurrency: AT_A_TIME });
+  private readonly busy = new Set<string>();
+  private symbols = new Set<string>();
+
+  constructor(private readonly bars: BarRepository) {
+    super({});
+  }
+
+  /** Sets which symbols are kept. The download of any other stops after its present page. */
+  keep(symbols: readonly string[]): void {
+    this.symbols = new Set(symbols);
+    this.bars.protect(symbols);
+    this.publish(pickBy(this.current(), (_, key) => this.symbols.has(key)));
+  }
+
+  /** Downloads whatever is missing. Resolves with false when a download was interrupted. */
+  readonly resume = async (): Promise<boolean> => {
+    for (const symbol of this.symbols) {
+      // With the disk full, trying again would only download it all once a minute.
+      if (
+        !this.busy.has(symbol) &&
+        this.current()[symbol]?.phase !== 'unsaved'
+      ) {
+        this.busy.add(symbol);
+        this.queue.add(() =>
+          this.bars.using(symbol, history => this.complete(symbol, history)),
+        );
+      }
+    }
+    await this.queue.onIdle();
+    return Object.values(this.current()).every(
+      state => state?.phase !== 'interrupted',
+    );
+  };
+
+  private async complete(
+    symbol: string,
+    history: SymbolHistory,
+  ): Promise<void> {
+    let runs = await history.held.consult(held => held);
+    try {
+      while (this.symbols.has(symbol) && !runs.D?.atStart) {
+        this.report(symbol, {
+          phase: 'downloading',
+          fraction: fractionHeld(runs),
+        });
+        await (runs.D && !runs.M ? history.refresh('M') : history.extend('D'));
+        runs = history.held.current();
+      }
+      if (runs.D?.atStart) {
+        await history.held.flush();
+        this.report(symbol, {
+          phase: 'complete',
+          count: runLength(runs.D),
+          since: toCalendarDate(runStart(runs.D)),
+        });
+      }
+    } catch {
+      const phase = runs.D?.atStart ? 'unsaved' : 'interrupted';
+      this.report(symbol, { phase, fraction: fractionHeld(runs) });
+    }
+    this.busy.delete(symbol);
+  }
+
+  private report(symbol: string, state: KeptState): void {
+    const states = this.current();
+    if (this.symbols.has(symbol) && !shallowEqual(states[symbol], state)) {
+      this.publish({ ...states, [symbol]: state });
+    }
+  }
+}
