@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { Button, Divider, Row, Sheet } from '../../../../components';
+import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
+import { resendRefused, selectRefused } from '../../../../store/sync/outbox';
+import { syncRequested } from '../../../../store/sync/syncSlice';
+import { countChanges, describeRecord } from './helpers';
+
+const MOST_LISTED = 50;
+
+/** Changes that the server would not take, each with its reason. It takes no room when there are none. */
+export function RefusedRow() {
+  const dispatch = useAppDispatch();
+  const refused = useAppSelector(selectRefused);
+  const [open, setOpen] = useState(false);
+  const unlisted = refused.length - MOST_LISTED;
+
+  function tryAgain() {
+    setOpen(false);
+    dispatch(resendRefused());
+    dispatch(syncRequested());
+  }
+
+  return (
+    <>
+      {refused.length > 0 && (
+        <>
+          <Divider />
+          <Row
+            icon="cloud-alert-outline"
+            color="noticeText"
+            title={`${countChanges(refused.length)} not backed up`}
+            chevron
+            onPress={() => setOpen(true)}
+          />
+        </>
+      )}
+      <Sheet
+        flush
+        open={open}
+        onClose={() => setOpen(false)}
+        title="Not backed up"
+        subtitle="These are on this phone only"
+        footer={<Button grow label="Try again" onPress={tryAgain} />}
+      >
+        {refused.slice(0, MOST_LISTED).map(record => (
+          <Row
+            key={record.id}
+            title={describeRecord(record)}
+            detail={record.refusal}
+          />
+        ))}
+        {unlisted > 0 && (
+          <Row
+            color="secondaryText"
+            title={`And another ${countChanges(unlisted)}`}
+          />
+        )}
+      </Sheet>
+    </>
+  );
+}
