@@ -1,0 +1,75 @@
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useStyles } from '../../components';
+import { describeBar, describeRange } from '../describe';
+import {
+  fingersCancel,
+  fingersDown,
+  fingersMove,
+  fingersUp,
+} from '../gestures/touches';
+import { useFingers, type FingerWorklets } from '../gestures/useFingers';
+import { chartStyles } from '../styles/Chart.styles';
+import type { Chart } from '../useChart';
+import { HistoryStatus } from './HistoryStatus';
+import { onSize, PictureCanvas } from './PictureCanvas';
+import { plotInputs } from './plotInputs';
+import { ViewButtons } from './ViewButtons';
+
+const TOUCHES: FingerWorklets = {
+  down: fingersDown,
+  move: fingersMove,
+  up: fingersUp,
+  cancel: fingersCancel,
+};
+
+/** The panes and their axes, with the controls that float over them. */
+export function ChartPlot({ chart }: { chart: Chart }) {
+  const { options, scene, rest, link, resize } = chart.parts;
+  const styles = useStyles(chartStyles);
+  const gesture = useFingers(link, TOUCHES);
+  const focus = scene && describeBar(scene, rest);
+
+  return (
+    <View style={styles.plot} onLayout={onSize(resize)}>
+      <PictureCanvas picture={link.pictures.plot} />
+      {scene && rest && (
+        <>
+          <GestureDetector gesture={gesture}>
+            <View
+              testID="chart-plot"
+              accessible
+              collapsable={false}
+              role="slider"
+              tabIndex={0}
+              aria-label={describeRange(scene.symbol, rest)}
+              aria-valuemin={0}
+              aria-valuemax={scene.series.day.length - 1}
+              aria-valuenow={focus?.bar}
+              aria-valuetext={focus?.text}
+              style={[styles.touchArea, scene.layout.plot]}
+              {...plotInputs(link)}
+            />
+          </GestureDetector>
+          <View
+            style={[
+              styles.overlay,
+              {
+                width: scene.layout.plot.width,
+                height: scene.layout.panes[0].height,
+              },
+            ]}
+          >
+            <HistoryStatus
+              edge={options.edge}
+              gap={link.gap}
+              plotWidth={scene.layout.plot.width}
+              onRetry={options.onRetryHistory}
+            />
+            <ViewButtons link={link} rest={rest} />
+          </View>
+        </>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,95 @@
+import { watchStillness } from '../gestures/touches';
+import { closeStudio } from '../paint/studio';
+import { advance } from '../view/motion';
+import { fitScale } from './autoscale';
+import { pursueGoal } from './goal';
+import { publishBlanks, publishPictures, SURFACES } from './pictures';
+import { askForBars, reportRest } from './reports';
+import { strikeStage } from './stage';
+import {
+  expectsOlder,
+  isStaged,
+  type Engine,
+  type StagedEngine,
+} from './state';
+
+const USUAL_FRAME_MS = 16;
+
+/** Moves, paints and reports one frame. True when another must follow. */
+function runFrame(engine: StagedEngine, ms: number): boolean {
+  'worklet';
+  const { stage } = engine;
+  pursueGoal(engine);
+  if (engine.motion) {
+    Object.assign(
+      engine,
+      advance(
+        engine.view,
+        stage.extent,
+        engine.motion,
+        ms,
+        expectsOlder(engine),
+      ),
+    );
+  }
+  const { view, crosshair } = engine;
+  if (
+    crosshair &&
+    (crosshair.bar >= view.right ||
+      crosshair.bar + 1 <= view.right - view.count)
+  ) {
+    engine.crosshair = null;
+  }
+  const waiting = watchStillness(engine);
+  let easing = fitScale(stage.volume, view, ms);
+  stage.panes.forEach(pane => {
+    easing = fitScale(pane, view, ms) || easing;
+  });
+
+  publishPictures(engine);
+  askForBars(engine);
+  const moving = engine.motion !== null || engine.host.now() < engine.busyUntil;
+  if (!moving && !engine.touch && !engine.scrub) {
+    reportRest(engine);
+  }
+  return moving || easing || waiting;
+}
+
+/** Asks for a frame. However many changes come first, they are painted once, and an idle chart paints nothing. */
+export function wake(engine: Engine, when: 'soon' | 'nextFrame'): void {
+  'worklet';
+  const tick = (): void => {
+    const now = engine.host.now();
+    const ms =
+      engine.lastFrameAt === null ? USUAL_FRAME_MS : now - engine.lastFrameAt;
+    engine.frameAsked = false;
+    engine.lastFrameAt = null;
+    if (!isStaged(engine)) {
+      if (engine.stage) {
+        publishBlanks(engine);
+      }
+    } else if (runFrame(engine, ms)) {
+      engine.frameAsked = true;
+      engine.lastFrameAt = now;
+      engine.host.nextFrame(tick);
+    }
+  };
+  if (!engine.frameAsked) {
+    engine.frameAsked = true;
+    engine.host[when](tick);
+  }
+}
+
+/** Frees every Skia object. A frame that is still due finds nothing to do. */
+export function disposeEngine(engine: Engine): void {
+  'worklet';
+  if (engine.stage) {
+    strikeStage(engine.stage);
+    closeStudio(engine.stage.studio);
+  }
+  engine.stage = null;
+  engine.showing = false;
+  SURFACES.forEach(surface =>
+    engine.pictures[surface].splice(0).forEach(picture => picture.dispose()),
+  );
+}

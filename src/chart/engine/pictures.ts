@@ -1,0 +1,80 @@
+import type { SkCanvas, SkPicture } from '@shopify/react-native-skia';
+import { paintOverview } from '../paint/paintOverview';
+import { paintPlot } from '../paint/paintPlot';
+import { paintReadout } from '../paint/paintReadout';
+import type { Graphics } from '../paint/studio';
+import { windowOn } from '../view/overview';
+import {
+  barInFocus,
+  type Engine,
+  type StagedEngine,
+  type Surface,
+} from './state';
+
+/** A canvas that is just mounting reads its picture from another thread, so the one before stays alive too. */
+const PICTURES_KEPT = 2;
+
+export const SURFACES: Surface[] = ['plot', 'readout', 'overview'];
+
+export function recordPicture(
+  graphics: Graphics,
+  paint: (canvas: SkCanvas) => void,
+): SkPicture {
+  'worklet';
+  const recorder = graphics.Skia.PictureRecorder();
+  paint(recorder.beginRecording());
+  const picture = recorder.finishRecordingAsPicture();
+  recorder.dispose();
+  return picture;
+}
+
+function publish(
+  engine: Engine,
+  surface: Surface,
+  paint: (canvas: SkCanvas) => void,
+): void {
+  'worklet';
+  const picture = recordPicture(engine.host.graphics, paint);
+  const kept = engine.pictures[surface];
+  engine.host.show(surface, picture);
+  if (kept.push(picture) > PICTURES_KEPT) {
+    kept.shift()?.dispose();
+  }
+}
+
+export function publishBlanks(engine: Engine): void {
+  'worklet';
+  SURFACES.forEach(surface => publish(engine, surface, () => {}));
+  engine.host.showGap(0);
+}
+
+export function publishPictures(engine: StagedEngine): void {
+  'worklet';
+  const { stage, view, readout, overview } = engine;
+  publish(engine, 'plot', canvas => paintPlot(canvas, engine));
+  engine.host.showGap(
+    Math.max(0, 1 - view.right / view.count) * stage.scene.layout.plot.width,
+  );
+
+  if (readout) {
+    const bar = barInFocus(engine);
+    const key = `${bar} ${readout.width} ${readout.onAppBar}`;
+    if (stage.shown.readout !== key) {
+      stage.shown.readout = key;
+      publish(engine, 'readout', canvas =>
+        paintReadout(canvas, stage, readout, bar),
+      );
+    }
+  }
+  if (overview) {
+    const span = engine.scrub?.span ?? { start: 0, length: stage.extent.bars };
+    const window = windowOn(span, view, overview.width);
+    const key = `${span.length} ${window.x} ${window.width} ${overview.width}`;
+    if (stage.shown.overview !== key) {
+      stage.shown.overview = key;
+      publish(engine, 'overview', canvas =>
+        paintOverview(canvas, stage, overview, span, window),
+      );
+    }
+  }
+}

@@ -1,0 +1,6 @@
+export { ChartOverview } from './components/ChartOverview';
+export { ChartPlot } from './components/ChartPlot';
+export { ChartReadout } from './components/ChartReadout';
+export { TOOLS } from './drawings/tools';
+export { useChart, type Chart } from './useChart';
+export { MAX_BARS } from './view/viewport';

@@ -1,0 +1,140 @@
+import type { Pane } from '../engine/state';
+import type { DateTick } from '../scales/dateTicks';
+import { tickLabel } from '../scales/labels';
+import { valueAt, yOfValue } from '../scales/valueScale';
+import { valueTicks } from '../scales/valueTicks';
+import { AXIS_PADDING, DATE_AXIS_HEIGHT, LABEL_SIZE } from '../view/layout';
+import { clamp } from '../view/viewport';
+import type { Frame } from './frame';
+import { paintPlate, textWidth, write, writeWithin } from './text';
+
+const TAG_HEIGHT = 18;
+/** Sub-panes are short, so they take fewer ticks for their height. */
+const SUB_PANE_DENSITY = 0.65;
+
+export interface AxisLabel {
+  y: number;
+  text: string;
+}
+
+/** A label on a coloured plate. Ticks give way to it. */
+export interface Tag extends AxisLabel {
+  color: string;
+}
+
+export function paneTicks(frame: Frame, pane: Pane): AxisLabel[] {
+  'worklet';
+  const { scale, guides } = pane;
+  const margin = LABEL_SIZE / 2 + 1;
+  const top = pane.top + margin;
+  const bottom = pane.top + pane.height - margin;
+  const isPricePane = pane.top === 0;
+  const low = valueAt(scale, bottom);
+  const high = valueAt(scale, top);
+  const { values, step } =
+    pane.bounds && guides.length > 1
+      ? { values: guides, step: null }
+      : valueTicks(
+          low,
+          high,
+          (bottom - top) * (isPricePane ? 1 : SUB_PANE_DENSITY),
+          scale.log,
+        );
+  const ticks: AxisLabel[] = [];
+  values.forEach(value => {
+    const y = yOfValue(scale, value);
+    const crowded = ticks.some(tick => Math.abs(tick.y - y) < LABEL_SIZE);
+    if (
+      !crowded &&
+      y >= top - 1 &&
+      y <= bottom + 1 &&
+      (value >= 0 || scale.low < 0)
+    ) {
+      ticks.push({
+        y,
+        text: tickLabel(value, step, Math.max(high, -low), pane.unit),
+      });
+    }
+  });
+  return ticks;
+}
+
+/** Earlier tags win where two would overlap. One beyond the pane stays at its edge. */
+export function paintValueAxis(
+  frame: Frame,
+  pane: Pane,
+  ticks: AxisLabel[],
+  tags: Tag[],
+): void {
+  'worklet';
+  const { canvas, studio, scene } = frame;
+  const { plot, valueAxisWidth } = scene.layout;
+  const { colors } = scene.theme;
+  const x = plot.width + AXIS_PADDING;
+  const room = valueAxisWidth - 2 * AXIS_PADDING + 2;
+  const taken: number[] = [];
+  tags.forEach(tag => {
+    const y = clamp(
+      tag.y,
+      pane.top + TAG_HEIGHT / 2,
+      pane.top + pane.height - TAG_HEIGHT / 2,
+    );
+    if (taken.every(other => Math.abs(other - y) >= TAG_HEIGHT)) {
+      taken.push(y);
+      const plate = {
+        x: plot.width + 1,
+        y: y - TAG_HEIGHT / 2,
+        width: valueAxisWidth - 3,
+        height: TAG_HEIGHT,
+      };
+      paintPlate(canvas, studio, plate, tag.color);
+      writeWithin(canvas, studio, tag.text, x, y, colors.surface, room);
+    }
+  });
+  ticks.forEach(({ y, text }) => {
+    if (
+      taken.every(other => Math.abs(other - y) >= (TAG_HEIGHT + LABEL_SIZE) / 2)
+    ) {
+      writeWithin(canvas, studio, text, x, y, colors.secondaryText, room);
+    }
+  });
+}
+
+export function paintDateAxis(
+  frame: Frame,
+  ticks: DateTick[],
+  tag: { x: number; text: string } | null,
+): void {
+  'worklet';
+  const { canvas, studio, scene } = frame;
+  const { plot, valueAxisWidth } = scene.layout;
+  const { colors } = scene.theme;
+  const y = plot.height + DATE_AXIS_HEIGHT / 2;
+  const plate = { x: -1, y: y - TAG_HEIGHT / 2, width: 0, height: TAG_HEIGHT };
+  if (tag) {
+    plate.width = textWidth(studio, tag.text) + 2 * AXIS_PADDING;
+    plate.x = clamp(
+      tag.x - plate.width / 2,
+      1,
+      plot.width + valueAxisWidth - plate.width,
+    );
+    paintPlate(canvas, studio, plate, colors.text);
+    write(canvas, studio, tag.text, plate.x + AXIS_PADDING, y, colors.surface);
+  }
+  ticks.forEach(tick => {
+    const width = textWidth(studio, tick.text);
+    const x = tick.x - width / 2;
+    if (x >= 0 && (x + width < plate.x || x > plate.x + plate.width)) {
+      write(
+        canvas,
+        studio,
+        tick.text,
+        x,
+        y,
+        tick.rank === ticks[ticks.length - 1].rank
+          ? colors.secondaryText
+          : colors.text,
+      );
+    }
+  });
+}

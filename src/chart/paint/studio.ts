@@ -1,0 +1,102 @@
+import type * as SkiaModule from '@shopify/react-native-skia';
+import type { SkFont, SkPaint, SkTypeface } from '@shopify/react-native-skia';
+import { LABEL_SIZE } from '../view/layout';
+
+/** The parts of Skia that painting uses. They are handed in, so that Node can paint too. */
+export type Graphics = Pick<
+  typeof SkiaModule,
+  'Skia' | 'ClipOp' | 'PaintStyle' | 'StrokeCap' | 'TileMode'
+>;
+
+interface BrushSpec {
+  smooth: boolean;
+  /** A fill when absent. `thin` is a whole number of device pixels, and 0 is exactly one. */
+  width?: number | 'thin';
+  cap?: 'Square' | 'Round';
+  dashes?: number[];
+}
+
+/** What is not smoothed lands on whole device pixels. */
+const BRUSHES = {
+  block: { smooth: false },
+  fill: { smooth: true },
+  rule: { smooth: false, width: 'thin' },
+  dotted: { smooth: false, width: 'thin', dashes: [2, 2] },
+  dashed: { smooth: false, width: 'thin', dashes: [4, 3] },
+  hairline: { smooth: true, width: 0 },
+  squareNib: { smooth: false, width: 1, cap: 'Square' },
+  roundNib: { smooth: false, width: 1, cap: 'Round' },
+  pen: { smooth: true, width: 1.5 },
+} satisfies Record<string, BrushSpec>;
+
+export type Brush = keyof typeof BRUSHES;
+
+const THIN_POINTS = 0.7;
+
+/** The Skia objects that outlive a frame. */
+export interface Studio {
+  graphics: Graphics;
+  pixelRatio: number;
+  font: SkFont;
+  paints: Partial<Record<Brush, Record<string, SkPaint>>>;
+  advances: Record<string, number>;
+}
+
+export function openStudio(
+  graphics: Graphics,
+  typeface: SkTypeface,
+  pixelRatio: number,
+): Studio {
+  'worklet';
+  const font = graphics.Skia.Font(typeface, LABEL_SIZE);
+  font.setSubpixel(true);
+  font.setLinearMetrics(true);
+  return { graphics, pixelRatio, font, paints: {}, advances: {} };
+}
+
+export function closeStudio(studio: Studio): void {
+  'worklet';
+  studio.font.dispose();
+  Object.values(studio.paints).forEach(byColor =>
+    Object.values(byColor).forEach(paint => paint.dispose()),
+  );
+}
+
+function mixPaint(studio: Studio, spec: BrushSpec, color: string): SkPaint {
+  'worklet';
+  const { graphics, pixelRatio } = studio;
+  const paint = graphics.Skia.Paint();
+  paint.setColor(graphics.Skia.Color(color));
+  paint.setAntiAlias(spec.smooth);
+  if (spec.width !== undefined) {
+    const thin = Math.max(1, Math.round(THIN_POINTS * pixelRatio)) / pixelRatio;
+    paint.setStyle(graphics.PaintStyle.Stroke);
+    paint.setStrokeWidth(spec.width === 'thin' ? thin : spec.width);
+  }
+  if (spec.cap) {
+    paint.setStrokeCap(graphics.StrokeCap[spec.cap]);
+  }
+  if (spec.dashes) {
+    const dashes = graphics.Skia.PathEffect.MakeDash(spec.dashes, 0);
+    paint.setPathEffect(dashes);
+    dashes.dispose();
+  }
+  return paint;
+}
+
+export function paintOf(studio: Studio, brush: Brush, color: string): SkPaint {
+  'worklet';
+  const byColor = (studio.paints[brush] ??= {});
+  return (byColor[color] ??= mixPaint(studio, BRUSHES[brush], color));
+}
+
+/** A `#rrggbb` colour at an opacity from 0 to 1. */
+export function tint(color: string, opacity: number): string {
+  'worklet';
+  return (
+    color +
+    Math.round(opacity * 255)
+      .toString(16)
+      .padStart(2, '0')
+  );
+}

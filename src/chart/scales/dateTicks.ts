@@ -1,0 +1,94 @@
+import type { PriceSeries } from '../../types';
+import {
+  DAYS_PER_BAR,
+  dayOfSlot,
+  firstDayOfMonth,
+  monthOf,
+  slotOfDay,
+} from '../view/timeline';
+import { xOfSlot, type Viewport } from '../view/viewport';
+import { MONTH_NAMES } from './labels';
+
+const COMFORTABLE_GAP = 40;
+/** Wider than the widest label, a year. */
+const SMALLEST_GAP = 32;
+/** History this much sparser than its compression suggests is spaced by its own dates. */
+const SPARSE = 1.5;
+
+/** Ways to cut the calendar, finest first: every so many months, on these days of the month. */
+const CUTS = [
+  { months: 1, days: [1, 8, 15, 22] },
+  { months: 1, days: [1, 15] },
+  ...[1, 2, 3, 6, 12, 24, 60, 120, 240].map(months => ({ months, days: [1] })),
+];
+
+const RANKS = ['year', 'month', 'day'] as const;
+
+export interface DateTick {
+  x: number;
+  text: string;
+  rank: (typeof RANKS)[number];
+}
+
+/** Names a slot by the largest part of the date that changes there. */
+function tickAt(series: PriceSeries, slot: number, x: number): DateTick {
+  'worklet';
+  const day = dayOfSlot(series, slot);
+  const month = monthOf(day);
+  const monthBefore = monthOf(dayOfSlot(series, slot - 1));
+  const year = Math.floor(month / 12);
+  if (year !== Math.floor(monthBefore / 12)) {
+    return { x, text: String(year), rank: 'year' };
+  }
+  return month !== monthBefore
+    ? { x, text: MONTH_NAMES[month % 12], rank: 'month' }
+    : { x, text: String(day - firstDayOfMonth(month) + 1), rank: 'day' };
+}
+
+/** Ticks fall on the calendar's own cuts, so they stay on their bars while the view pans. */
+export function dateTicks(
+  series: PriceSeries,
+  view: Viewport,
+  width: number,
+): DateTick[] {
+  'worklet';
+  const firstSlot = Math.max(0, Math.floor(view.right - view.count));
+  const lastSlot = Math.max(firstSlot + 1, Math.ceil(view.right));
+  const firstDay = dayOfSlot(series, firstSlot);
+  const lastDay = dayOfSlot(series, lastSlot);
+  const usual = DAYS_PER_BAR[series.compression];
+  const actual = (lastDay - firstDay) / (lastSlot - firstSlot);
+  const monthWidth =
+    (width / view.count) *
+    (DAYS_PER_BAR.M / (actual > usual * SPARSE ? actual : usual));
+  const cut =
+    CUTS.find(
+      each => (monthWidth * each.months) / each.days.length >= COMFORTABLE_GAP,
+    ) ?? CUTS[CUTS.length - 1];
+
+  const candidates: DateTick[] = [];
+  const lastMonth = monthOf(lastDay);
+  const firstMonth = Math.floor(monthOf(firstDay) / cut.months) * cut.months;
+  for (let month = firstMonth; month <= lastMonth; month += cut.months) {
+    for (const date of cut.days) {
+      const slot = slotOfDay(series, firstDayOfMonth(month) + date - 2) + 1;
+      const x = xOfSlot(view, width, slot);
+      if (slot >= 0 && x >= 0 && x <= width) {
+        candidates.push(tickAt(series, slot, x));
+      }
+    }
+  }
+
+  const ticks: DateTick[] = [];
+  for (const rank of RANKS) {
+    candidates.forEach(tick => {
+      if (
+        tick.rank === rank &&
+        ticks.every(other => Math.abs(other.x - tick.x) >= SMALLEST_GAP)
+      ) {
+        ticks.push(tick);
+      }
+    });
+  }
+  return ticks;
+}
