@@ -87,6 +87,11 @@ export class Connection extends Observable<ConnectionState> {
     return this.inFlight.onIdle();
   }
 
+  /** Whether a request would leave the phone. */
+  mayTry(): boolean {
+    return this.current() === 'online' || this.current() === 'unreachable';
+  }
+
   /** What to tell the user of a request that has just failed. */
   blame(): 'offline' | 'failed' {
     return this.services.online.current() ? 'failed' : 'offline';

@@ -8,7 +8,7 @@ export interface NewsState {
   /** It is `ready` whenever there is a reply to show, cached or fresh. */
   status: 'loading' | 'ready' | 'offline' | 'failed';
   fetchedAt: number | null;
-  /** The last refresh failed. */
+  /** The last refresh failed though the phone had a network. */
   stale: boolean;
 }
 
@@ -24,7 +24,9 @@ export class NewsFeed extends Observable<NewsState> {
 
   readonly refresh = async (): Promise<boolean> => {
     if (this.current().status !== 'ready') {
-      this.publish({ ...this.current(), status: 'loading' });
+      if (this.connection.mayTry()) {
+        this.publish({ ...this.current(), status: 'loading' });
+      }
       this.show(await this.news.cached(this.symbols));
     }
     try {
@@ -32,10 +34,11 @@ export class NewsFeed extends Observable<NewsState> {
       return true;
     } catch {
       const state = this.current();
+      const fault = this.connection.blame();
       this.publish(
         state.status === 'ready'
-          ? { ...state, stale: true }
-          : { ...state, status: this.connection.blame() },
+          ? { ...state, stale: fault === 'failed' }
+          : { ...state, status: fault },
       );
       return false;
     }

@@ -1,13 +1,11 @@
 import sumBy from 'lodash/sumBy';
 import type { Repositories } from '.';
-import { pathOf } from './bars/BarFolder';
 
 export interface CacheUsage {
   /** How many symbols have bars. */
   symbols: number;
   barBytes: number;
   quoteAndNewsBytes: number;
-  bytesOf(symbol: string): number;
 }
 
 export async function measureCache({
@@ -21,8 +19,6 @@ export async function measureCache({
     barBytes: sumBy(folders, 'bytes'),
     quoteAndNewsBytes:
       (await quotes.cache.bytes()) + (await news.cache.bytes()),
-    bytesOf: symbol =>
-      folders.find(({ path }) => path === pathOf(symbol))?.bytes ?? 0,
   };
 }
 

@@ -23,7 +23,7 @@ export interface BarState {
   status: 'loading' | 'ready' | 'offline' | 'failed' | 'unknown';
   edge: HistoryEdge;
   fetchedAt: number | null;
-  /** The last refresh failed. */
+  /** The last refresh failed though the phone had a network. */
   stale: boolean;
 }
 
@@ -83,7 +83,7 @@ export class BarFeed extends Observable<BarState> {
 
   /** Fetches the newest bars. Its success lets failed paging go on. */
   readonly refresh = async (): Promise<boolean> => {
-    if (!this.series && this.connection.current() === 'online') {
+    if (!this.series && this.connection.mayTry()) {
       this.refreshFault = null;
       this.report();
     }
@@ -185,7 +185,8 @@ export class BarFeed extends Observable<BarState> {
       status: series ? 'ready' : refreshFault ?? 'loading',
       edge: isShort ? this.pagingFault ?? 'loading' : resting,
       fetchedAt: view?.fetchedAt ?? null,
-      stale: refreshFault !== null,
+      stale:
+        series !== null && refreshFault !== null && refreshFault !== 'offline',
     };
     if (!shallowEqual(state, this.current())) {
       this.publish(state);

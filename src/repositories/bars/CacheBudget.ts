@@ -2,6 +2,7 @@ import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import PQueue from 'p-queue';
 import type { CacheFiles } from '../cache/CacheFiles';
+import { Observable } from '../Observable';
 import { BarFolder, BARS_ROOT } from './BarFolder';
 
 export const BAR_CACHE_BYTES = 100_000_000;
@@ -13,8 +14,8 @@ export interface FolderUse {
   usedAt?: number;
 }
 
-/** Holds the cached bars under a size, by removing whole symbols, least recently used first. */
-export class CacheBudget {
+/** Holds the cached bars under a size, by removing whole symbols, least recently used first. Its value is the folder last written. */
+export class CacheBudget extends Observable<FolderUse | null> {
   private readonly turns = new PQueue({ concurrency: 1 });
   private ledger: Map<string, FolderUse> | null = null;
 
@@ -22,22 +23,26 @@ export class CacheBudget {
     private readonly files: CacheFiles,
     private readonly capBytes: number,
     private readonly mustStay: (path: string) => boolean,
-  ) {}
+  ) {
+    super(null);
+  }
 
   /** Takes note of a folder that has just been written, and makes room for it. */
   account(path: string, usedAt: number): Promise<void> {
     return this.turns.add(async () => {
       const ledger = this.ledger ?? (await this.survey());
-      ledger.set(path, { path, usedAt, bytes: await this.files.bytesIn(path) });
-      await this.trim(ledger);
+      const use = { path, usedAt, bytes: await this.files.bytesIn(path) };
+      if (use.bytes > 0) {
+        await this.trim(ledger.set(path, use));
+        this.publish(use);
+      }
     });
   }
 
-  /** What is on the disk now. */
   measure(): Promise<FolderUse[]> {
     return this.turns.add(async () => {
-      await this.files.settled();
-      return [...(await this.survey()).values()];
+      const ledger = this.ledger ?? (await this.survey());
+      return [...ledger.values()];
     });
   }
 

@@ -15,6 +15,9 @@ export type KeptState =
   | { phase: 'downloading' | 'interrupted' | 'unsaved'; fraction: number }
   | { phase: 'complete'; count: number; since: CalendarDate };
 
+/** A kept symbol with no state is waiting its turn. */
+export type KeptStates = Record<string, KeptState | undefined>;
+
 /** One page of months reaches back 83 years, and so tells how far the days have to go. */
 function fractionHeld({ D: days, M: months }: Runs): number {
   if (!days || !months) {
@@ -25,9 +28,7 @@ function fractionHeld({ D: days, M: months }: Runs): number {
 }
 
 /** Downloads kept symbols' whole daily histories. Each page is saved as it comes, so a download resumes where it stopped. */
-export class KeptHistories extends Observable<
-  Record<string, KeptState | undefined>
-> {
+export class KeptHistories extends Observable<KeptStates> {
   private readonly queue = new PQueue({ concurrency: AT_A_TIME });
   private readonly busy = new Set<string>();
   private symbols = new Set<string>();

@@ -24,8 +24,8 @@ export class Prefetcher {
     private readonly clock: Clock,
   ) {}
 
-  /** Replaces what is left of the last round. Resolves when this one has ended. */
-  round(symbols: readonly string[]): Promise<void> {
+  /** Replaces what is left of the last round. Resolves with false when the connection cut this one short. */
+  async round(symbols: readonly string[]): Promise<boolean> {
     this.queue.clear();
     this.allowance = FETCHES_PER_ROUND;
     for (const symbol of symbols.filter(each => this.isDue(each))) {
@@ -36,7 +36,8 @@ export class Prefetcher {
         }
       });
     }
-    return this.queue.onIdle();
+    await this.queue.onIdle();
+    return this.connection.current() === 'online';
   }
 
   /** Ends the round, and has the next one look at every symbol again. */

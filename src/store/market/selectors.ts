@@ -41,3 +41,14 @@ export const selectQuotedSymbols = createSelector(
   (watched, held, alerted, viewers) =>
     union(watched, held, alerted, Object.keys(viewers)),
 );
+
+export const selectKeptSymbols = (state: RootState): string[] =>
+  state.device.keptSymbols;
+
+/** Symbols whose charts must open with no network. */
+export const selectChartedSymbols = createSelector(
+  selectKeptSymbols,
+  selectWatchedSymbols,
+  selectHeldSymbols,
+  (kept, watched, held) => union(kept, watched, held),
+);

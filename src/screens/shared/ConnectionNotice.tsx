@@ -1,0 +1,44 @@
+import { useSyncExternalStore } from 'react';
+import { Notice, type IconName } from '../../components';
+import { useAppSelector } from '../../hooks/useStore';
+import type { ConnectionState } from '../../repositories/Connection';
+import { useServices } from '../../services/ServicesContext';
+import { selectConnection } from '../../store/market/selectors';
+import { formatLastUpdated } from '../../utils/formatDate';
+
+const CAUSES: Record<ConnectionState, { words: string; icon: IconName }> = {
+  offline: { words: 'Offline', icon: 'cloud-off-outline' },
+  unreachable: { words: 'Server unreachable', icon: 'cloud-alert-outline' },
+  rateLimited: { words: 'Rate limited', icon: 'timer-sand' },
+  online: { words: 'Could not refresh', icon: 'cloud-alert-outline' },
+};
+
+interface Props {
+  /** When the figures on this screen were fetched. */
+  fetchedAt: number | null;
+  /** This screen's own refresh failed, even if other requests get through. */
+  stale?: boolean;
+}
+
+/** Says why the screen's figures may be old, and how old. It takes no room otherwise. */
+export function ConnectionNotice({ fetchedAt, stale }: Props) {
+  const { clock, visible } = useServices();
+  const connection = useAppSelector(selectConnection);
+  // Read again on return to the foreground, when "today" may be another day.
+  const age = useSyncExternalStore(
+    visible.subscribe,
+    () => fetchedAt && formatLastUpdated(fetchedAt, clock.now()),
+  );
+
+  if (connection === 'online' && !stale) {
+    return null;
+  }
+  const { words, icon } = CAUSES[connection];
+  return (
+    <Notice
+      testID="connection-notice"
+      icon={icon}
+      message={age ? `${words} · ${age}` : words}
+    />
+  );
+}
