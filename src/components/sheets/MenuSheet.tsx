@@ -16,10 +16,10 @@ interface MenuProps {
 }
 
 export function MenuRows({ actions, onClose }: MenuProps) {
-  return actions.map(({ label, destructive, onPress, ...row }) => (
+  return actions.map(({ label, destructive, onPress, ...row }, index) => (
     <Row
       {...row}
-      key={label}
+      key={index}
       title={label}
       color={destructive ? 'downText' : undefined}
       onPress={() => {
