@@ -29,6 +29,12 @@ const envelopeSchema = syncRecordSchema.extend({
 });
 
 export type Write = Omit<RecordRow, 'revision'>;
+
+export interface Upload {
+  writes: Write[];
+  rejected: Rejection[];
+}
+
 type Fault = Pick<Rejection, 'code' | 'message'>;
 
 function nestsDeeperThan(levels: number, value: unknown): boolean {
@@ -62,34 +68,34 @@ function stampFault({ updatedAt }: SyncRecord, now: number): Fault | undefined {
   };
 }
 
-/** Keeps the record as it was sent, not as it was parsed, so that fields from a newer app survive. */
-function toWrite(record: SyncRecord): Write {
-  const { kind, id, updatedAt, deletedAt = null, data } = record;
+function refuseOversized(sent: unknown, name: string | number): void {
   const tooLarge = (limit: string) =>
     new ApiError(
       413,
       'RECORD_TOO_LARGE',
-      `The ${kind} ${id} is over the limit of ${limit}`,
+      `Record ${name} is over the limit of ${limit}`,
     );
-  if (nestsDeeperThan(MAX_NESTING, record)) {
+  if (nestsDeeperThan(MAX_NESTING, sent)) {
     throw tooLarge(`${MAX_NESTING} levels of nesting`);
   }
+  if (Buffer.byteLength(JSON.stringify(sent)) > MAX_RECORD_BYTES) {
+    throw tooLarge(`${MAX_RECORD_BYTES} bytes`);
+  }
+}
+
+/** Keeps the record as it was sent, not as it was parsed, so that fields from a newer app survive. */
+function toWrite(record: SyncRecord): Write {
+  const { kind, id, updatedAt, deletedAt = null, data } = record;
   const body = JSON.stringify({
     ...record,
     deletedAt,
     data: kind === 'settings' ? omit(data, DEVICE_ONLY_SETTINGS) : data,
   });
-  if (Buffer.byteLength(body) > MAX_RECORD_BYTES) {
-    throw tooLarge(`${MAX_RECORD_BYTES} bytes`);
-  }
   return { id, stamp: Date.parse(updatedAt), body };
 }
 
 /** Parts an upload into the records fit to merge and those to send back. */
-export function admitRecords(
-  sent: unknown[],
-  now: number,
-): { writes: Write[]; rejected: Rejection[] } {
+export function admitRecords(sent: unknown[], now: number): Upload {
   if (sent.length > MAX_RECORDS_PER_SYNC) {
     throw new ApiError(
       413,
@@ -100,9 +106,10 @@ export function admitRecords(
   const writes: Write[] = [];
   const rejected: Rejection[] = [];
   (sent as SyncRecord[]).forEach((record, index) => {
+    const id = recordIdSchema.safeParse(record?.id).data ?? null;
+    refuseOversized(record, id ?? index);
     const fault = shapeFault(record) ?? stampFault(record, now);
     if (fault) {
-      const id = recordIdSchema.safeParse(record?.id).data ?? null;
       rejected.push({ index, id, ...fault });
     } else {
       writes.push(toWrite(record));

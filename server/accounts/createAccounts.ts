@@ -67,15 +67,15 @@ export function createAccounts({
 
     async sync(userId, request) {
       const { records, since = null } = parseInput(syncRequestSchema, request);
-      const { writes, rejected } = admitRecords(records, now());
+      const upload = admitRecords(records, now());
       const merged = await store.records.hold(userId, held =>
-        mergeRecords(held, writes, since, limits),
+        mergeRecords(held, upload, since, limits),
       );
       if (!merged) {
         throw signedOut();
       }
       const rest: Omit<SyncReply, 'records'> = {
-        rejected,
+        rejected: upload.rejected,
         revision: merged.revision,
         more: merged.more,
         serverTime: new Date(now()).toISOString(),

@@ -1,6 +1,6 @@
 import { ApiError } from '../ApiError';
 import type { HeldRecords, RecordRow, Usage } from './AccountStore';
-import type { Write } from './admitRecords';
+import type { Upload, Write } from './admitRecords';
 
 export interface AccountLimits {
   records: number;
@@ -29,6 +29,12 @@ const sizeOf = ({ body }: Write) =>
     body.replace(/"deletedAt":"[^"]{0,35}"/, '"deletedAt":null'),
   );
 
+/** A record stamped too far ahead is among them, since its sender must restamp it above the stored copy. */
+function contestedIds({ writes, rejected }: Upload): string[] {
+  const early = rejected.filter(({ code }) => code === 'FUTURE_STAMP');
+  return [...writes, ...early].flatMap(({ id }) => id ?? []);
+}
+
 function refuseGrowthPast(
   limits: AccountLimits,
   before: Usage,
@@ -52,7 +58,7 @@ function refuseGrowthPast(
  */
 export async function mergeRecords(
   held: HeldRecords,
-  writes: Write[],
+  upload: Upload,
   since: number | null,
   limits: AccountLimits,
 ): Promise<Merged> {
@@ -66,12 +72,11 @@ export async function mergeRecords(
           since === null ? before.records : limits.changesPerReply,
         )
       : [];
-  const winners = byId(
-    writes.length > 0 ? await held.find(writes.map(write => write.id)) : [],
-  );
+  const ids = contestedIds(upload);
+  const winners = byId(ids.length > 0 ? await held.find(ids) : []);
 
   const usage = { ...before };
-  for (const write of writes) {
+  for (const write of upload.writes) {
     const rival = winners.get(write.id);
     if (!rival || write.stamp > rival.stamp) {
       usage.revision += 1;

@@ -23,11 +23,7 @@ export async function listen(
     { maxHeaderSize: MAX_HEADER_BYTES, keepAliveTimeout: KEEP_ALIVE_MS },
     app,
   );
-  await once(server.listen(port, host), 'listening').catch(error => {
-    throw error.code === 'EADDRINUSE'
-      ? new Error(`Port ${port} is already in use.`, { cause: error })
-      : error;
-  });
+  await once(server.listen(port, host), 'listening');
   const bound = server.address() as AddressInfo;
   const name = bound.family === 'IPv6' ? `[${bound.address}]` : bound.address;
 
