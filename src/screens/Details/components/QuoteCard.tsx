@@ -1,0 +1,67 @@
+import { View } from 'react-native';
+import {
+  AppText,
+  Card,
+  ChangeFigure,
+  Divider,
+  useStyles,
+} from '../../../components';
+import type { Quote } from '../../../contract/market';
+import { useBarHistory } from '../../../hooks/useBarHistory';
+import { useAppSelector } from '../../../hooks/useStore';
+import { useServices } from '../../../services/ServicesContext';
+import { selectSettings } from '../../../store/settings';
+import { formatInstant } from '../../../utils/formatDate';
+import { changeText, priceText } from '../../shared/quoteText';
+import { figuresOf, hasDayFigures, type Figure } from '../helpers';
+import { detailsStyles } from '../styles/Details.styles';
+
+function FigureGrid({ figures }: { figures: Figure[] }) {
+  const styles = useStyles(detailsStyles);
+  return (
+    <View style={styles.figures}>
+      {figures.map(({ label, text }) => (
+        <View key={label} accessible testID="figure" style={styles.figure}>
+          <AppText variant="caption" color="secondaryText">
+            {label}
+          </AppText>
+          <AppText weight="medium">{text}</AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** Its own component, so that bars are fetched only for a quote that needs them. */
+function FiguresWithBars({ quote }: { quote: Quote }) {
+  const { series } = useBarHistory(quote.symbol, 'D');
+  return <FigureGrid figures={figuresOf(quote, series)} />;
+}
+
+export function QuoteCard({ quote }: { quote: Quote }) {
+  const { clock } = useServices();
+  const styles = useStyles(detailsStyles);
+  const { currencyDisplay } = useAppSelector(selectSettings);
+  return (
+    <Card flush>
+      <View accessible style={styles.headline}>
+        <View style={styles.caption}>
+          <AppText variant="label" color="secondaryText">
+            Last price
+          </AppText>
+          <AppText variant="caption" color="secondaryText">
+            {`As of ${formatInstant(quote.quotedAt, clock.now())}`}
+          </AppText>
+        </View>
+        <AppText variant="display">{priceText(quote, currencyDisplay)}</AppText>
+        <ChangeFigure>{changeText(quote)}</ChangeFigure>
+      </View>
+      <Divider />
+      {hasDayFigures(quote) ? (
+        <FigureGrid figures={figuresOf(quote, null)} />
+      ) : (
+        <FiguresWithBars quote={quote} />
+      )}
+    </Card>
+  );
+}
