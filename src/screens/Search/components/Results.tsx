@@ -3,6 +3,7 @@ import { EmptyView, FailureView, useStyles } from '../../../components';
 import type { Market } from '../../../contract/market';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectConnection } from '../../../store/market/selectors';
+import { MARKET_LABELS } from '../../shared/marketLabels';
 import { searchStyles } from '../styles/Search.styles';
 import type { ListingSearch } from '../useListingSearch';
 import { ListingRow } from './ListingRow';
@@ -20,7 +21,7 @@ export function Results({ search, query, market, ...row }: Props) {
   const paused = useAppSelector(selectConnection) === 'rateLimited';
   const scope =
     market &&
-    `Only the ${market} market is searched. You can change that in Settings.`;
+    `Searching ${MARKET_LABELS[market]} only. Change the market in Settings.`;
 
   if (search.status === 'idle') {
     return (
