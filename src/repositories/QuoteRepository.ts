@@ -1,4 +1,5 @@
 import { shallowEqual } from 'react-redux';
+import { DAY_MS } from '../contract/calendar';
 import type { Quote } from '../contract/market';
 import type { MarketApi } from '../services/marketApi';
 import type { Clock } from '../services/types';
@@ -11,6 +12,12 @@ const SPARE_QUOTES = 200;
 export interface FreshQuotes {
   quotes: Quote[];
   fetchedAt: number;
+}
+
+/** A held quote that is dated far ahead is a slip at the source, and must not shut out the true ones. */
+function isOutdated(reply: Quote, held: Quote, now: number): boolean {
+  const heldAt = Date.parse(held.quotedAt);
+  return Date.parse(reply.quotedAt) < heldAt && heldAt < now + DAY_MS;
 }
 
 export class QuoteRepository {
@@ -33,7 +40,7 @@ export class QuoteRepository {
     const fetchedAt = this.clock.now();
     const quotes = replies.flatMap(reply => {
       const last = held.get(reply.symbol)?.value ?? reply;
-      if (Date.parse(reply.quotedAt) < Date.parse(last.quotedAt)) {
+      if (isOutdated(reply, last, fetchedAt)) {
         return [];
       }
       const value = shallowEqual(last, reply) ? last : reply;

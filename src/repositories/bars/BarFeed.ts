@@ -14,6 +14,8 @@ import { covers, type Span } from './run';
 
 /** Enough for the widest zoom. */
 const OPENING_BARS = 500;
+/** About a page. Each new series costs the chart its indicators again, so it grows in long steps. */
+const GROWTH_BARS = 900;
 /** The backend's answers for a malformed symbol and for an unknown one. */
 const NO_SUCH_SYMBOL = [400, 404];
 
@@ -150,15 +152,21 @@ export class BarFeed extends Observable<BarState> {
   }
 
   /** Never gives up a bar that is already shown, so that a restatement leaves the view in place. */
+  private nextSpan(): Span {
+    const days = this.series?.day ?? [];
+    const least = this.isShort() ? days.length + GROWTH_BARS : OPENING_BARS;
+    return {
+      count: Math.max(this.wanted.count, least),
+      since: Math.min(this.wanted.since, days[0] ?? Infinity),
+    };
+  }
+
   private read(): Promise<void> {
     return this.reads.add(async () => {
       let asked: Span;
       do {
         asked = { ...this.wanted };
-        const span = {
-          count: Math.max(asked.count, OPENING_BARS),
-          since: Math.min(asked.since, this.series?.day[0] ?? Infinity),
-        };
+        const span = this.nextSpan();
         const view = await this.bars.using(this.symbol, ({ held }) =>
           readView(held, this.compression, span),
         );

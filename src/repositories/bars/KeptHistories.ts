@@ -5,6 +5,7 @@ import { shallowEqual } from 'react-redux';
 import { toCalendarDate, type CalendarDate } from '../../contract/calendar';
 import { Observable } from '../Observable';
 import type { BarRepository } from './BarRepository';
+import type { HeldBars } from './HeldBars';
 import { runEnd, runLength, runStart, type Runs } from './run';
 import type { SymbolHistory } from './SymbolHistory';
 
@@ -27,6 +28,10 @@ function fractionHeld({ D: days, M: months }: Runs): number {
   return clamp((runEnd(days) - runStart(days)) / whole, 0, 1);
 }
 
+function flush(held: HeldBars): Promise<'unsaved' | void> {
+  return held.flush().catch(() => 'unsaved' as const);
+}
+
 /** Downloads kept symbols' whole daily histories. Each page is saved as it comes, so a download resumes where it stopped. */
 export class KeptHistories extends Observable<KeptStates> {
   private readonly queue = new PQueue({ concurrency: AT_A_TIME });
@@ -47,11 +52,7 @@ export class KeptHistories extends Observable<KeptStates> {
   /** Downloads whatever is missing. Resolves with false when a download was interrupted. */
   readonly resume = async (): Promise<boolean> => {
     for (const symbol of this.symbols) {
-      // With the disk full, trying again would only download it all once a minute.
-      if (
-        !this.busy.has(symbol) &&
-        this.current()[symbol]?.phase !== 'unsaved'
-      ) {
+      if (!this.busy.has(symbol)) {
         this.busy.add(symbol);
         this.queue.add(() =>
           this.bars.using(symbol, history => this.complete(symbol, history)),
@@ -68,29 +69,32 @@ export class KeptHistories extends Observable<KeptStates> {
     symbol: string,
     history: SymbolHistory,
   ): Promise<void> {
-    let runs = await history.held.consult(held => held);
-    try {
-      while (this.symbols.has(symbol) && !runs.D?.atStart) {
-        this.report(symbol, {
-          phase: 'downloading',
-          fraction: fractionHeld(runs),
-        });
-        await (runs.D && !runs.M ? history.refresh('M') : history.extend('D'));
-        runs = history.held.current();
-      }
-      if (runs.D?.atStart) {
-        await history.held.flush();
-        this.report(symbol, {
-          phase: 'complete',
-          count: runLength(runs.D),
-          since: toCalendarDate(runStart(runs.D)),
-        });
-      }
-    } catch {
-      const phase = runs.D?.atStart ? 'unsaved' : 'interrupted';
-      this.report(symbol, { phase, fraction: fractionHeld(runs) });
+    const { held } = history;
+    let runs = await held.consult(current => current);
+    let fault: 'interrupted' | 'unsaved' | void = await flush(held);
+    while (!fault && this.symbols.has(symbol) && !runs.D?.atStart) {
+      this.report(symbol, {
+        phase: 'downloading',
+        fraction: fractionHeld(runs),
+      });
+      const step =
+        runs.D && !runs.M ? history.refresh('M') : history.extend('D');
+      fault = await step.then(
+        () => flush(held),
+        () => 'interrupted' as const,
+      );
+      runs = held.current();
     }
     this.busy.delete(symbol);
+    if (fault) {
+      this.report(symbol, { phase: fault, fraction: fractionHeld(runs) });
+    } else if (runs.D) {
+      this.report(symbol, {
+        phase: 'complete',
+        count: runLength(runs.D),
+        since: toCalendarDate(runStart(runs.D)),
+      });
+    }
   }
 
   private report(symbol: string, state: KeptState): void {

@@ -1,0 +1,35 @@
+import { createMemoryFiles, createTestServices } from '../support/services';
+import version1 from './fixtures/cache-v1.json';
+import { makeDays, makeQuote, makeStory, Market } from './support/market';
+import { controlTime, expectBars, launch, START, visit } from './support/phone';
+
+controlTime();
+
+test('a cache written in version 1 opens whole, with no network', async () => {
+  const files = createMemoryFiles(new Map(Object.entries(version1)));
+  const phone = createTestServices({ files });
+  phone.online.set(false);
+  const app = launch(phone);
+  const market = new Market({
+    ACME: makeDays(7),
+    'EUR/USD': makeDays(3).map(bar => ({ ...bar, volume: null })),
+  });
+
+  for (const [symbol, compression, edge] of [
+    ['ACME', 'D', 'start'],
+    ['ACME', 'W', 'start'],
+    ['EUR/USD', 'D', 'offline'],
+  ]) {
+    const state = await visit(app, Infinity, compression, symbol);
+    expectBars(state.series, market.bars(symbol, compression));
+    expect(state).toMatchObject({ edge, fetchedAt: START });
+  }
+  expect((await app.quotes.cache.open()).get('ACME')).toEqual({
+    value: makeQuote('ACME'),
+    fetchedAt: START,
+  });
+  expect(await app.news.cached([])).toEqual({
+    value: [makeStory(1, null)],
+    fetchedAt: START,
+  });
+});
