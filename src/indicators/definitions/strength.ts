@@ -1,11 +1,5 @@
 import { defineIndicator } from '../definition';
-import {
-  derive,
-  earlier,
-  ratio,
-  subtract,
-  type Column,
-} from '../kernels/columns';
+import { earlier, ratio, subtract, type Column } from '../kernels/columns';
 import { highest, lowest } from '../kernels/extremes';
 import { directionalMovement } from '../kernels/oscillators';
 import { channel, trueRange } from '../kernels/ranges';

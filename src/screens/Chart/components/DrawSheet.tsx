@@ -1,0 +1,96 @@
+import { View } from 'react-native';
+import { TOOLS, type Chart } from '../../../chart';
+import type { ChartDrawing } from '../../../chart/types';
+import { Divider, Notice, Row, Sheet, useStyles } from '../../../components';
+import { MAX_DRAWINGS } from '../../../store/workspace';
+import { formatPrice, priceDecimals } from '../../../utils/format';
+import { formatDate } from '../../../utils/formatDate';
+import type { DrawingEditor } from '../hooks/useDrawingEditor';
+import { TOOL_IDS } from '../hooks/useDrawings';
+import { chartSheetStyles } from '../styles/sheets.styles';
+import { InkDot } from './InkPicker';
+import { SheetSection } from './SheetSection';
+import type { ChartSheetProps } from './types';
+
+interface Props extends ChartSheetProps {
+  editor: DrawingEditor;
+  chart: Chart;
+}
+
+function whereabouts({ tool, points }: ChartDrawing, symbol: string): string {
+  return points
+    .map(({ date, price }) => {
+      const level = formatPrice(price, priceDecimals(price, symbol));
+      return tool === 'horizontal' ? level : `${level} on ${formatDate(date)}`;
+    })
+    .join(' to ');
+}
+
+/** The tools, and a list that reaches drawings that are out of view or out of a screen reader's touch. */
+export function DrawSheet({ symbol, editor, chart, ...sheet }: Props) {
+  const styles = useStyles(chartSheetStyles);
+  const { drawings, onSelect } = editor.chartOptions;
+  const full = drawings.length >= MAX_DRAWINGS;
+
+  const closeAnd = (act: () => void) => () => {
+    sheet.onClose();
+    act();
+  };
+
+  function reveal({ id, tool, points }: ChartDrawing) {
+    const { range } = chart;
+    const inView =
+      range &&
+      points.some(({ date }) => date >= range.first && date <= range.last);
+    if (!inView && tool !== 'horizontal') {
+      chart.showDate(points[0].date);
+    }
+    onSelect(id);
+  }
+
+  return (
+    <Sheet {...sheet} title="Draw" flush>
+      {full && (
+        <View style={styles.note}>
+          <Notice
+            inset
+            message={`A chart holds up to ${MAX_DRAWINGS} drawings. Delete one to add another.`}
+          />
+        </View>
+      )}
+      {TOOL_IDS.map(tool => (
+        <Row
+          key={tool}
+          icon={TOOLS[tool].icon}
+          title={TOOLS[tool].name}
+          disabled={full}
+          onPress={closeAnd(() => editor.arm(tool))}
+        />
+      ))}
+      {sheet.open && drawings.length > 0 && (
+        <>
+          <Divider />
+          <SheetSection title="On this chart">
+            {drawings.map(drawing => (
+              <Row
+                key={drawing.id}
+                testID="drawing-row"
+                icon={TOOLS[drawing.tool].icon}
+                title={drawing.text || TOOLS[drawing.tool].name}
+                detail={whereabouts(drawing, symbol)}
+                trailing={<InkDot ink={drawing.ink} />}
+                onPress={closeAnd(() => reveal(drawing))}
+              />
+            ))}
+            <Row
+              icon="trash-can-outline"
+              title="Delete all drawings"
+              color="downText"
+              onPress={closeAnd(() => editor.remove(drawings))}
+            />
+          </SheetSection>
+        </>
+      )}
+    </Sheet>
+  );
+}

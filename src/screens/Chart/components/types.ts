@@ -1,0 +1,6 @@
+/** What each of the chart's sheets takes. */
+export interface ChartSheetProps {
+  open: boolean;
+  onClose(): void;
+  symbol: string;
+}

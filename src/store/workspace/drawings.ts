@@ -1,0 +1,70 @@
+import { toCalendarDate } from '../../contract/calendar';
+import type { RecordData } from '../../contract/records';
+import type { Drawing, PriceSeries } from '../../types';
+import {
+  deleteRecords,
+  saveRecords,
+  selectLive,
+  selectRecord,
+} from '../records';
+import type { AppThunk, RootState } from '../types';
+
+export const MAX_DRAWINGS = 200;
+
+export type DrawingData = RecordData<'drawing'>;
+
+/** Sets one drawing, or with null deletes it. */
+export interface DrawingChange {
+  id: string;
+  data: DrawingData | null;
+}
+
+/** A fresh array each time, so compare it with `shallowEqual`. */
+export function selectDrawings(state: RootState, symbol: string): Drawing[] {
+  return selectLive(state, 'drawing').filter(
+    drawing => drawing.symbol === symbol,
+  );
+}
+
+/** Makes the changes, and returns those that would reverse them. */
+export const changeDrawings =
+  (changes: readonly DrawingChange[]): AppThunk<DrawingChange[]> =>
+  (dispatch, getState) => {
+    const kind = 'drawing';
+    const reversal = changes.map(({ id }) => ({
+      id,
+      data: selectRecord(getState(), kind, id) ?? null,
+    }));
+    dispatch(
+      saveRecords(
+        changes.flatMap(({ id, data }) => (data ? { kind, id, data } : [])),
+      ),
+    );
+    dispatch(
+      deleteRecords(
+        changes.flatMap(({ id, data }) => (data ? [] : { kind, id })),
+      ),
+    );
+    return reversal;
+  };
+
+/** The newest finished bar. Its close changes only when a split restates the history. */
+export function basisOf({
+  day,
+  close,
+  compression,
+}: PriceSeries): DrawingData['basis'] {
+  const at = day.length - 2;
+  return at < 0
+    ? null
+    : { date: toCalendarDate(day[at]), compression, close: close[at] };
+}
+
+/** A drawing's points at today's prices, given what its basis bar's close has become. */
+export function restatedPoints(
+  { points, basis }: DrawingData,
+  presentClose: number | null | undefined,
+): DrawingData['points'] {
+  const factor = basis && presentClose ? presentClose / basis.close : 1;
+  return points.map(({ date, price }) => ({ date, price: price * factor }));
+}

@@ -1,0 +1,4 @@
+export * from './drawings';
+export * from './indicators';
+export * from './inks';
+export * from './workspace';
