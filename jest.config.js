@@ -4,6 +4,8 @@ module.exports = {
   testEnvironment: 'node',
   roots: ['<rootDir>/test'],
   testMatch: ['**/*.test.ts'],
+  // Reading a global through Jest's sandbox is slow, and these are read in tight loops.
+  sandboxInjectedGlobals: ['Math', 'Number', 'Array', 'Float32Array'],
   testTimeout: 30_000,
   transformIgnorePatterns: [
     `/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`,

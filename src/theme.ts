@@ -24,7 +24,7 @@ const lightColors = {
   page: '#f9fafb',
   surface: '#ffffff',
   border: '#e5e7eb',
-  outline: '#8b93a1',
+  outline: '#858d9b',
   text: '#111827',
   secondaryText: '#6b7280',
   accent: '#6366f1',

@@ -10,7 +10,7 @@ import { paintPlate, textWidth, write, writeWithin } from './text';
 
 const TAG_HEIGHT = 18;
 /** Sub-panes are short, so they take fewer ticks for their height. */
-const SUB_PANE_DENSITY = 0.65;
+const SUB_PANE_DENSITY = 0.85;
 
 export interface AxisLabel {
   y: number;

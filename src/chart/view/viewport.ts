@@ -63,8 +63,8 @@ export function viewSince(first: number, bars: number): Viewport {
   'worklet';
   const count = Math.ceil((bars - 0.5 - first) / (1 - LATEST_INSET));
   const view = latestView(clampCount(count), { bars, slots: bars });
-  // At the widest zoom, the first bar matters more than the inset.
-  return { ...view, right: clamp(first + view.count, bars, view.right) };
+  // Starting on the first bar matters more than the exact inset.
+  return { ...view, right: clamp(first + view.count, bars, view.right + 1) };
 }
 
 /** Zooms to `count` bars, leaving `position` where it is on screen. */

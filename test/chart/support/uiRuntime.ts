@@ -8,8 +8,10 @@ import vm from 'node:vm';
 export function createUiRuntime() {
   const context = vm.createContext({});
   const inside = code => vm.runInContext(code, context);
+  // CanvasKit checks its arguments with `instanceof`.
+  Object.setPrototypeOf(inside('Array.prototype'), Array.prototype);
   inside(`
-    delete Array.prototype.toSorted;
+    Array.prototype.toSorted = undefined;
     delete Object.groupBy;
     delete globalThis.Intl;
   `);
