@@ -3,11 +3,16 @@ import { deleteRecords, saveRecords, selectRecord } from '../records';
 import type { AppThunk } from '../types';
 import type { AlertRule } from './rules';
 
+export const canArmAlert =
+  (id: string): AppThunk<boolean> =>
+  (_dispatch, getState) =>
+    selectCanArmAlert(getState(), id);
+
 /** Creates, edits or re-arms an alert. At the limit it changes nothing and returns false. */
 export const armAlert =
   (id: string, rule: AlertRule): AppThunk<boolean> =>
-  (dispatch, getState) => {
-    if (!selectCanArmAlert(getState(), id)) {
+  dispatch => {
+    if (!dispatch(canArmAlert(id))) {
       return false;
     }
     const data = { ...rule, state: 'active', triggeredAt: null } as const;

@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { View } from 'react-native';
+import {
+  AppText,
+  Card,
+  Toggle,
+  Touchable,
+  useStyles,
+} from '../../../components';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useServices } from '../../../services/ServicesContext';
+import { disarmAlert } from '../../../store/alerts/edits';
+import { describeRule } from '../../../store/alerts/wording';
+import { selectQuote } from '../../../store/market/selectors';
+import { selectSettings } from '../../../store/settings';
+import type { PriceAlert } from '../../../types';
+import { describeState } from '../helpers';
+import { alertRowStyles, STATE_COLORS } from '../styles/AlertRow.styles';
+import type { Arming } from '../useArming';
+import { LastPrice } from './LastPrice';
+
+interface Props extends Pick<Arming, 'arm'> {
+  alert: PriceAlert;
+}
+
+export const AlertRow = memo(({ alert, arm }: Props) => {
+  const navigation = useNavigation();
+  const { clock } = useServices();
+  const styles = useStyles(alertRowStyles);
+  const dispatch = useAppDispatch();
+  const { id, symbol } = alert;
+  const quote = useAppSelector(state => selectQuote(state, symbol));
+  const { currencyDisplay } = useAppSelector(selectSettings);
+  const rule = describeRule(alert, quote?.currency, currencyDisplay);
+
+  return (
+    <Card flush testID="alert-row" style={styles.row}>
+      <Touchable
+        accessibilityHint="Edits the alert"
+        onPress={() => navigation.navigate('AlertEntry', { alertId: id })}
+        style={styles.main}
+        contentStyle={styles.content}
+      >
+        <View style={styles.heading}>
+          <AppText weight="bold">{symbol}</AppText>
+          <View style={[styles.badge, styles[alert.state]]}>
+            <AppText
+              variant="caption"
+              weight="medium"
+              color={STATE_COLORS[alert.state]}
+            >
+              {describeState(alert, clock.now())}
+            </AppText>
+          </View>
+        </View>
+        <AppText>{rule}</AppText>
+        <LastPrice quote={quote} />
+      </Touchable>
+      <Toggle
+        label={`${symbol}: ${rule}`}
+        value={alert.state === 'active'}
+        onChange={on => (on ? arm(id, alert) : dispatch(disarmAlert(id)))}
+      />
+    </Card>
+  );
+});
