@@ -145,8 +145,8 @@ test('the bars shown are always one unbroken run of one version of the history, 
       play,
     ),
     {
-      seed: Number(process.env.SEED ?? SEED),
-      numRuns: Number(process.env.RUNS ?? 60),
+      seed: SEED,
+      numRuns: 60,
     },
   ));
 

@@ -15,6 +15,7 @@ const RETRY_MS = 10 * 60_000;
 export class Prefetcher {
   private readonly queue = new PQueue({ concurrency: AT_A_TIME });
   private readonly dueAt = new Map<string, number>();
+  private readonly failed = new Set<string>();
   private allowance = 0;
 
   constructor(
@@ -37,7 +38,13 @@ export class Prefetcher {
       });
     }
     await this.queue.onIdle();
-    return this.connection.current() === 'online';
+    if (this.connection.current() === 'online') {
+      return true;
+    }
+    // Only a symbol that failed while all else works is left alone for a while.
+    this.failed.forEach(symbol => this.dueAt.delete(symbol));
+    this.failed.clear();
+    return false;
   }
 
   /** Ends the round, and has the next one look at every symbol again. */
@@ -70,10 +77,7 @@ export class Prefetcher {
       await history.refresh('D', this.quietApi);
       this.dueAt.delete(symbol);
     } catch {
-      // Only a symbol that failed while all else works is left alone for a while.
-      if (this.connection.current() !== 'online') {
-        this.dueAt.delete(symbol);
-      }
+      this.failed.add(symbol);
     }
   }
 }
