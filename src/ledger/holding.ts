@@ -12,6 +12,11 @@ export interface Holding extends Replay {
   dividends: Exact;
 }
 
+export interface Held {
+  symbol: string;
+  holding: Holding;
+}
+
 /**
  * Each book keeps one moving average. A purchase's fee is part of its cost;
  * any other trade's fee comes off realized profit at once.
@@ -52,4 +57,8 @@ export function buildHolding(entries: readonly Entry[]): Holding {
 /** The profit on shares that were opened for `basis` and are now worth `worth`. */
 export function gain(side: Side, basis: Exact, worth: Exact): Exact {
   return side === 'long' ? worth.minus(basis) : basis.minus(worth);
+}
+
+export function realizedIncome({ realized, dividends }: Holding): number {
+  return realized.plus(dividends).toNumber();
 }

@@ -1,13 +1,19 @@
 export { findProblem, findRemovalProblem } from './check';
-export { buildHolding, type Holding } from './holding';
+export {
+  buildHolding,
+  realizedIncome,
+  type Held,
+  type Holding,
+} from './holding';
 export { byDateAndEntry, nextEntryStamp } from './order';
 export { sharesAround, sharesAt } from './preview';
-export { markIn, pairsBetween, type Quotes } from './prices';
+export { exchangeRate, markIn, pairsBetween, type Quotes } from './prices';
 export { cashFlow, faultInTerms, grossAmount, NO_TERMS, TRADES } from './terms';
 export { totalHoldings, type Total, type Totals } from './totals';
 export {
   SIDES,
   type Entry,
+  type Place,
   type Problem,
   type Reason,
   type Side,
@@ -15,7 +21,7 @@ export {
 } from './types';
 export {
   isClosed,
+  openBooks,
   summarizeHolding,
-  valueBook,
   type BookFigures,
 } from './valuation';

@@ -2,7 +2,7 @@ import mapValues from 'lodash/mapValues';
 import { withEntry } from './order';
 import { replay, type Shares } from './replay';
 import { NO_TERMS } from './terms';
-import type { Entry, Side } from './types';
+import type { Entry, Place, Side } from './types';
 
 type Counts = Record<Side, number>;
 
@@ -21,10 +21,7 @@ export function sharesAround(
 }
 
 /** The shares that a trade or dividend would find open at this place in the ledger. */
-export function sharesAt(
-  saved: readonly Entry[],
-  place: Pick<Entry, 'id' | 'date' | 'createdAt' | 'currency'>,
-): Counts {
+export function sharesAt(saved: readonly Entry[], place: Place): Counts {
   const probe: Entry = { ...place, ...NO_TERMS, type: 'Buy', quantity: 1 };
   return sharesAround(saved, probe)?.before ?? { long: 0, short: 0 };
 }

@@ -1,7 +1,7 @@
 import mapValues from 'lodash/mapValues';
 import type { CalendarDate } from '../contract/calendar';
 import { ZERO, type Exact } from './exact';
-import type { Holding } from './holding';
+import type { Held, Holding } from './holding';
 import { exchangeRate, markIn, type Quotes } from './prices';
 import { dayChange, isClosed, net, valueOf, type Mark } from './valuation';
 
@@ -53,7 +53,7 @@ function contributions(
 
 /** Adds up holdings in one currency at current rates. What is unknown is left out, never guessed. */
 export function totalHoldings(
-  positions: readonly { symbol: string; holding: Holding }[],
+  positions: readonly Held[],
   baseCurrency: string,
   quotes: Quotes,
   today: CalendarDate,

@@ -6,8 +6,11 @@ export type Entry = Omit<
   'portfolioId' | 'symbol' | 'note'
 > & { id?: string };
 
+/** Where an entry stands in its ledger. */
+export type Place = Pick<Entry, 'id' | 'date' | 'createdAt' | 'currency'>;
+
 /** An entry's type and numbers. */
-export type Terms = Omit<Entry, 'id' | 'date' | 'createdAt' | 'currency'>;
+export type Terms = Omit<Entry, keyof Place>;
 
 export const SIDES = ['long', 'short'] as const;
 export type Side = (typeof SIDES)[number];

@@ -3,7 +3,7 @@ import type { CalendarDate } from '../contract/calendar';
 import { ONE, ZERO, type Exact } from './exact';
 import { buildHolding, gain, type Holding } from './holding';
 import { afterSplit, TRADES } from './terms';
-import type { Entry, Side } from './types';
+import { SIDES, type Entry, type Side } from './types';
 
 /** A symbol's latest price, in its holding's currency. */
 export interface Mark {
@@ -57,7 +57,7 @@ export function valueOf(
 }
 
 /** Null when that book is empty. */
-export function valueBook(
+function valueBook(
   holding: Holding,
   side: Side,
   lastPrice: number | null = null,
@@ -80,6 +80,10 @@ export function valueBook(
         ? profit.times(100).div(basis).toNumber()
         : null,
   };
+}
+
+export function openBooks(holding: Holding, lastPrice?: number): BookFigures[] {
+  return SIDES.flatMap(side => valueBook(holding, side, lastPrice) ?? []);
 }
 
 /**

@@ -1,4 +1,4 @@
-import { buildHolding, totalHoldings, valueBook } from '../../src/ledger';
+import { buildHolding, openBooks, totalHoldings } from '../../src/ledger';
 import {
   buy,
   cover,
@@ -102,7 +102,7 @@ describe('a missing price', () => {
       unpriced: ['MSFT'],
     });
     expect(total(ledgers, []).value).toEqual(partial(null));
-    expect(valueBook(buildHolding(ledgers.MSFT), 'long', null)).toMatchObject({
+    expect(openBooks(buildHolding(ledgers.MSFT))[0]).toMatchObject({
       averagePrice: 300,
       value: null,
       unrealized: null,
@@ -119,16 +119,16 @@ describe('a missing price', () => {
 });
 
 describe('a row’s percentage', () => {
-  const percent = (entries, side, last) =>
-    valueBook(buildHolding(entries), side, last).unrealizedPct;
+  const percent = (entries, last) =>
+    openBooks(buildHolding(entries), last)[0].unrealizedPct;
 
   test('is profit over what the book was opened for', () => {
-    expect(percent([buy(JAN, 10, 100)], 'long', 110)).toBe(10);
-    expect(percent([short(JAN, 5, 50)], 'short', 40)).toBe(20);
+    expect(percent([buy(JAN, 10, 100)], 110)).toBe(10);
+    expect(percent([short(JAN, 5, 50)], 40)).toBe(20);
   });
 
   test('does not exist for free shares', () => {
-    expect(percent([buy(JAN, 10, 0)], 'long', 110)).toBeNull();
+    expect(percent([buy(JAN, 10, 0)], 110)).toBeNull();
   });
 });
 

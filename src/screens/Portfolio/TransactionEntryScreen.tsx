@@ -1,3 +1,96 @@
-export function TransactionEntryScreen(): null {
-  return null;
+import { useState } from 'react';
+import {
+  Button,
+  IconButton,
+  Notice,
+  Page,
+  ScrollBody,
+  useStyles,
+} from '../../components';
+import { useQuote } from '../../hooks/useQuote';
+import { useAppSelector } from '../../hooks/useStore';
+import type { ScreenProps } from '../../navigation/types';
+import { selectCurrentPortfolio } from '../../store/portfolio';
+import { selectRecord } from '../../store/records';
+import type { Transaction } from '../../types';
+import { EntryFields } from './components/form/EntryFields';
+import { Outcome } from './components/form/Outcome';
+import { PenceSheet } from './components/form/PenceSheet';
+import { PortfolioField } from './components/form/PortfolioField';
+import { RemovalSheets } from './components/RemovalSheets';
+import { useEntryForm } from './form/useEntryForm';
+import { formStyles } from './styles/TransactionForm.styles';
+
+export function TransactionEntryScreen({
+  route,
+}: ScreenProps<'TransactionEntry'>) {
+  const { symbol, portfolioId = '', transactionId = '' } = route.params;
+  const styles = useStyles(formStyles);
+  const name = useQuote(symbol)?.name;
+  // Held as it was on opening, so that a sync never changes what is being typed over.
+  const [edited] = useState(
+    useAppSelector(state => selectRecord(state, 'transaction', transactionId)),
+  );
+  const [chosenId, setChosenId] = useState('');
+  const given = useAppSelector(state =>
+    selectRecord(state, 'portfolio', portfolioId),
+  );
+  const chosen = useAppSelector(
+    state =>
+      selectRecord(state, 'portfolio', chosenId) ??
+      selectCurrentPortfolio(state),
+  );
+  const target = {
+    symbol,
+    portfolioId: edited?.portfolioId ?? (given ?? chosen)?.id,
+    edited,
+  };
+  const { form, context, ...entry } = useEntryForm(target);
+  const refusal = form.formState.errors.root?.message;
+  const [doomed, setDoomed] = useState<Transaction | null>(null);
+
+  return (
+    <Page
+      title={edited ? 'Edit transaction' : 'Add transaction'}
+      subtitle={name ? `${symbol} · ${name}` : symbol}
+      actions={
+        edited && (
+          <IconButton
+            icon="trash-can-outline"
+            label="Delete transaction"
+            color="onAppBar"
+            onPress={() => setDoomed(edited)}
+          />
+        )
+      }
+      footer={
+        <>
+          <Outcome form={form} context={context} />
+          <Button label="Save" onPress={entry.submit} style={styles.save} />
+        </>
+      }
+    >
+      {refusal && (
+        <Notice testID="entry-refusal" icon="alert-outline" message={refusal} />
+      )}
+      <ScrollBody contentContainerStyle={styles.fields}>
+        {!edited && !given && (
+          <PortfolioField portfolio={chosen} onChange={setChosenId} />
+        )}
+        <EntryFields form={form} context={context} target={target} />
+      </ScrollBody>
+
+      <PenceSheet
+        doubt={entry.doubt}
+        onClose={entry.dropDoubt}
+        onSettle={entry.settleDoubt}
+      />
+      <RemovalSheets
+        doomed={doomed}
+        onClose={() => setDoomed(null)}
+        onRemoved={entry.leave}
+      />
+      {entry.leavePrompt}
+    </Page>
+  );
 }

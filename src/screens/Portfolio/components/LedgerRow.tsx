@@ -1,0 +1,69 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { Card, IconButton, useStyles } from '../../../components';
+import { cashFlow, type Problem } from '../../../ledger';
+import type { Transaction } from '../../../types';
+import { formatQuantity } from '../../../utils/format';
+import { formatDate } from '../../../utils/formatDate';
+import { explain, nameEntry } from '../explain';
+import { counted, type Money } from '../helpers';
+import { portfolioStyles } from '../styles/Portfolio.styles';
+import { useMoney } from '../useMoney';
+import { FigureRow } from './FigureRow';
+
+function describe(transaction: Transaction, money: Money) {
+  const { type, quantity, price, fee, amount, ratioTo, ratioFrom } =
+    transaction;
+  if (type === 'Split') {
+    return {
+      amount: `${ratioTo}:${ratioFrom}`,
+      detail: `${counted(ratioTo ?? 0, 'new share')} for ${ratioFrom} old`,
+    };
+  }
+  const gross =
+    type === 'Dividend' && quantity === 0
+      ? `${money.amount(amount)} in total`
+      : `${formatQuantity(quantity)} @ ${money.entered(price)}`;
+  return {
+    amount: money.signed(cashFlow(transaction)),
+    detail: fee ? `${gross} · fee ${money.entered(fee)}` : gross,
+  };
+}
+
+interface Props {
+  transaction: Transaction;
+  /** Why the ledger skips it. */
+  problem: Problem | undefined;
+  onEdit(transaction: Transaction): void;
+  onDelete(transaction: Transaction): void;
+}
+
+function PlainLedgerRow({ transaction, problem, onEdit, onDelete }: Props) {
+  const styles = useStyles(portfolioStyles);
+  const money = useMoney(transaction.currency);
+  return (
+    <Card flush style={styles.row}>
+      <View style={styles.fill}>
+        <FigureRow
+          {...describe(transaction, money)}
+          testID="transaction-row"
+          title={formatDate(transaction.date)}
+          tag={transaction.type}
+          warning={problem && 'Not counted'}
+          problem={problem && explain(problem)}
+          note={transaction.note}
+          beforeControl
+          onPress={() => onEdit(transaction)}
+        />
+      </View>
+      <IconButton
+        icon="trash-can-outline"
+        label={`Delete ${nameEntry(transaction)}`}
+        style={styles.control}
+        onPress={() => onDelete(transaction)}
+      />
+    </Card>
+  );
+}
+
+export const LedgerRow = memo(PlainLedgerRow);

@@ -1,0 +1,77 @@
+import type { Choice } from '../../components';
+import type { Side } from '../../ledger';
+import type { CurrencyDisplay, Portfolio } from '../../types';
+import {
+  formatMoney,
+  formatPercent,
+  formatQuantity,
+  priceDecimals,
+} from '../../utils/format';
+
+export const SIDE_LABELS: Record<Side, string> = {
+  long: 'Long',
+  short: 'Short',
+};
+
+export const CURRENCIES = [
+  ['USD', 'US dollar'],
+  ['EUR', 'Euro'],
+  ['GBP', 'Pound sterling'],
+  ['CAD', 'Canadian dollar'],
+  ['AUD', 'Australian dollar'],
+  ['INR', 'Indian rupee'],
+  ['JPY', 'Japanese yen'],
+  ['CHF', 'Swiss franc'],
+].map(([code, name]) => ({ value: code, label: code, detail: name }));
+
+type Figure = number | null | undefined;
+
+/** Writes figures in one currency. */
+export interface Money {
+  amount(value: Figure): string;
+  signed(value: Figure): string;
+  /** A price a share, with as many places as its size needs. */
+  price(value: Figure): string;
+  /** A price that the user entered, with every place that they gave. */
+  entered(value: number): string;
+  /** `+$100.00 (+10.00%)` */
+  profit(value: number | null, percent: number | null): string;
+}
+
+export function moneyIn(
+  currency: string,
+  display: CurrencyDisplay,
+  symbol?: string,
+): Money {
+  const write = (value: Figure, decimals?: number) =>
+    formatMoney(value, currency, display, { decimals });
+  const signed = (value: Figure) =>
+    formatMoney(value, currency, display, { signed: true });
+  return {
+    signed,
+    amount: value => write(value),
+    price: value => write(value, priceDecimals(value, symbol)),
+    entered(value) {
+      const [, places = ''] = formatQuantity(value).split('.');
+      return write(value, Math.max(2, places.length));
+    },
+    profit: (value, percent) =>
+      value === null
+        ? 'No price yet'
+        : `${signed(value)} (${formatPercent(percent)})`,
+  };
+}
+
+/** `1 share`, `2.5 shares`, `no shares` */
+export function counted(count: number, noun: string): string {
+  const digits = formatQuantity(count);
+  return `${count === 0 ? 'no' : digits} ${noun}${digits === '1' ? '' : 's'}`;
+}
+
+export function portfolioChoice({
+  id,
+  name,
+  baseCurrency,
+}: Portfolio): Choice<string> {
+  return { value: id, label: name, detail: baseCurrency };
+}

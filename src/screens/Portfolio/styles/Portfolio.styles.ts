@@ -1,0 +1,43 @@
+import { StyleSheet } from 'react-native';
+import type { Theme } from '../../../theme';
+
+export const portfolioStyles = ({ colors, radius, space }: Theme) =>
+  StyleSheet.create({
+    fill: { flex: 1 },
+    stack: { gap: space.sm },
+    list: { padding: space.md, gap: space.sm },
+
+    card: { gap: space.sm + space.xs },
+    grid: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      rowGap: space.sm + space.xs,
+    },
+    // A figure too wide for half the card takes a line of its own.
+    cell: { minWidth: '50%', maxWidth: '100%', paddingRight: space.sm },
+
+    row: { flexDirection: 'row' },
+    rowContent: {
+      gap: space.xs / 2,
+      paddingHorizontal: space.md,
+      paddingVertical: space.sm + space.xs,
+    },
+    beforeControl: { paddingRight: space.xs },
+    control: { alignSelf: 'center' },
+    line: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      columnGap: space.sm,
+    },
+    words: { flexShrink: 1 },
+    figure: { flexShrink: 1, marginLeft: 'auto', textAlign: 'right' },
+
+    tag: {
+      alignSelf: 'center',
+      borderRadius: radius.sm,
+      paddingHorizontal: space.xs + space.xs / 2,
+      backgroundColor: colors.accentTint,
+    },
+    warningTag: { backgroundColor: colors.noticeTint },
+  });
