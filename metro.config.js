@@ -1,11 +1,8 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const { BACKEND_URL, SENTRY_DSN } = process.env;
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Babel writes these into the entry file, so a copy cached with other values is wrong.
+  cacheVersion: JSON.stringify([BACKEND_URL, SENTRY_DSN]),
+});

@@ -16,10 +16,12 @@ const port = (name: string, usual: number) => {
 const settingsSchema = z.object({
   WEB_PORT: port('WEB_PORT', 8080),
   PORT: port('PORT', 3000),
+  BACKEND_HOST: z.string().optional(),
   MARKET_FILES: z.string().optional(),
   MARKET_DATA_URL: z
     .url('MARKET_DATA_URL must be an address such as https://example.com.')
     .optional(),
+  MARKET_DATA_KEY: z.string().optional(),
   DATABASE_URL: z.string().optional(),
 });
 
@@ -48,11 +50,17 @@ async function start() {
     (await startSampleSource({ port: 0, files: settings.MARKET_FILES })).url;
   const backend = await startDevBackend({
     port: settings.PORT,
+    host: settings.BACKEND_HOST,
     marketDataUrl,
+    marketDataKey: settings.MARKET_DATA_KEY,
     databaseUrl: settings.DATABASE_URL,
+    print: console.log,
   }).catch(explainTakenPort('PORT'));
 
-  console.log(`The backend is at ${backend.url}. Building the app…`);
+  const accounts = settings.DATABASE_URL ? 'PostgreSQL' : 'memory';
+  console.log(
+    `The backend is at ${backend.url}, with accounts in ${accounts}. Building the app…`,
+  );
   const address = await startPreview({
     port: settings.WEB_PORT,
     backendUrl: backend.url,

@@ -1,4 +1,4 @@
-import type { StoreHandle } from '../../src/store/openStore';
+import type { StoreHandle } from '../../src/store/types';
 import { saveRecords } from '../../src/store/records';
 import type { DeviceKnobs } from '../standIns/deviceKnobs';
 import type { BrowserServices } from './services';

@@ -1,5 +1,6 @@
 import { createRoot } from 'react-dom/client';
 import App from '../../App';
+import { runBackgroundCheck } from '../../src/store/alerts/runBackgroundCheck';
 import { openStore } from '../../src/store/openStore';
 import { createRemote } from './remote';
 import { createBrowserServices } from './services';
@@ -10,6 +11,7 @@ export function runApp(root: HTMLElement): void {
   const knobs = createStoredKnobs();
   const services = createBrowserServices(knobs);
   const handle = openStore(services);
+  services.background.register(() => runBackgroundCheck(handle));
   window.longwick = createRemote(knobs, services, handle);
 
   createRoot(root).render(

@@ -1,14 +1,14 @@
 import type { Billing, BillingStatus } from '../../src/services/types';
-import type { Knob } from './knob';
+import type { Cell } from '../../src/utils/createCell';
 
 /** `refuses` fails a purchase or restore; `unreachable` fails a status check too. */
 export type StoreMood = 'sells' | 'cancels' | 'refuses' | 'unreachable';
 
 export interface BillingKnobs {
-  premium: Knob<boolean>;
+  premium: Cell<boolean>;
   /** Whether the store holds an earlier purchase to restore. */
-  purchasedBefore: Knob<boolean>;
-  appStore: Knob<StoreMood>;
+  purchasedBefore: Cell<boolean>;
+  appStore: Cell<StoreMood>;
 }
 
 export function createLocalBilling({

@@ -1,15 +1,15 @@
 import mapValues from 'lodash/mapValues';
 import type { BillingKnobs } from './billing';
-import { createKnob, type Knob } from './knob';
+import { createCell, type Cell } from '../../src/utils/createCell';
 import type { NotifierKnobs } from './notifier';
 
 /** Everything about a pretend phone that can be turned from outside the app. */
 export interface DeviceKnobs extends NotifierKnobs, BillingKnobs {
-  online: Knob<boolean>;
-  visible: Knob<boolean>;
+  online: Cell<boolean>;
+  visible: Cell<boolean>;
   /** How far the phone's clock is ahead of the real one. */
-  clockOffsetMs: Knob<number>;
-  token: Knob<string | null>;
+  clockOffsetMs: Cell<number>;
+  token: Cell<string | null>;
 }
 
 export type DeviceState = {
@@ -33,5 +33,5 @@ const NEW_PHONE: DeviceState = {
 export function createDeviceKnobs(
   state: Partial<DeviceState> = {},
 ): DeviceKnobs {
-  return mapValues({ ...NEW_PHONE, ...state }, createKnob) as DeviceKnobs;
+  return mapValues({ ...NEW_PHONE, ...state }, createCell) as DeviceKnobs;
 }

@@ -3,15 +3,15 @@ import type {
   NotificationPermission,
   Notifier,
 } from '../../src/services/types';
-import type { Knob } from './knob';
+import type { Cell } from '../../src/utils/createCell';
 
 export interface NotifierKnobs {
-  permission: Knob<NotificationPermission>;
+  permission: Cell<NotificationPermission>;
   /** What the user says the first time that the system asks. */
-  permissionAnswer: Knob<'granted' | 'denied'>;
+  permissionAnswer: Cell<'granted' | 'denied'>;
   /** Every notification that was shown, oldest first. */
-  notifications: Knob<LocalNotification[]>;
-  systemSettingsVisits: Knob<number>;
+  notifications: Cell<LocalNotification[]>;
+  systemSettingsVisits: Cell<number>;
 }
 
 export interface RecordingNotifier extends Notifier {

@@ -30,7 +30,7 @@ const SHIP_WORKLETS = inPackages(
 
 /** Optional packages that libraries probe for, and a phone-only branch of Skia's. */
 const NEVER_LOADED =
-  /^(@expo\/vector-icons|react-native-vector-icons|react-native\/Libraries\/Image\/AssetRegistry)/;
+  /^(@expo\/vector-icons|expo-font|@react-native-vector-icons\/get-image|react-native-vector-icons|react-native\/Libraries\/Image\/AssetRegistry)/;
 
 const REACT_NATIVE_PRESET = [
   'module:@react-native/babel-preset',

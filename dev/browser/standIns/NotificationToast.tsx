@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
 import type { LocalNotification } from '../../../src/services/types';
-import type { Knob } from '../../standIns/knob';
+import type { Cell } from '../../../src/utils/createCell';
 import { styles } from './standIns.styles';
 
 const SHOWN_FOR_MS = 5000;
 
 interface Props {
-  notifications: Knob<LocalNotification[]>;
+  notifications: Cell<LocalNotification[]>;
   onTap(symbol: string): void;
 }
 

@@ -1,5 +1,5 @@
 import type { Signal } from '../../../src/services/types';
-import { createKnob } from '../../standIns/knob';
+import { createCell } from '../../../src/utils/createCell';
 
 /** On while both the knob and the browser say so. */
 function withBrowser(
@@ -8,7 +8,7 @@ function withBrowser(
   events: string[],
 ): Signal {
   const read = () => knob.current() && browserSaysSo();
-  const both = createKnob(read());
+  const both = createCell(read());
   const update = () => both.set(read());
   knob.subscribe(update);
   events.forEach(event => window.addEventListener(event, update));

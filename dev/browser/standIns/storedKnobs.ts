@@ -2,14 +2,14 @@ import {
   createDeviceKnobs,
   type DeviceKnobs,
 } from '../../standIns/deviceKnobs';
-import type { Knob } from '../../standIns/knob';
+import type { Cell } from '../../../src/utils/createCell';
 
 export const KNOB_KEY_PREFIX = 'knob:';
 
 /** Knobs kept in browser storage: they outlive a reload, and the panel's and the app's move together. */
 export function createStoredKnobs(): DeviceKnobs {
   const knobs = createDeviceKnobs();
-  Object.entries(knobs).forEach(([name, knob]: [string, Knob<unknown>]) => {
+  Object.entries(knobs).forEach(([name, knob]: [string, Cell<unknown>]) => {
     const key = KNOB_KEY_PREFIX + name;
     const load = () => {
       const stored = localStorage.getItem(key);

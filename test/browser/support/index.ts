@@ -31,7 +31,11 @@ export const test = base.extend<Options & Fixtures>({
   marketFiles: [undefined, { option: true }],
 
   async source({ marketFiles }, provide) {
-    const source = await startSampleSource({ port: 0, files: marketFiles });
+    const source = await startSampleSource({
+      port: 0,
+      files: marketFiles,
+      moving: false,
+    });
     await provide(source);
     await source.close();
   },

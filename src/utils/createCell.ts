@@ -1,13 +1,13 @@
-import type { Unsubscribe } from '../../src/types';
+import type { Unsubscribe } from '../types';
 
-/** A value that the dev panel or a test turns and a stand-in follows. A `Knob<boolean>` is a `Signal`. */
-export interface Knob<T> {
+/** A value whose listeners hear changes only. A `Cell<boolean>` is a `Signal`. */
+export interface Cell<T> {
   current(): T;
   set(value: T): void;
   subscribe(listener: (value: T) => void): Unsubscribe;
 }
 
-export function createKnob<T>(initial: T): Knob<T> {
+export function createCell<T>(initial: T): Cell<T> {
   let held = initial;
   const listeners = new Set<(value: T) => void>();
   return {

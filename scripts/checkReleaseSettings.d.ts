@@ -1,0 +1,1 @@
+export function checkReleaseSettings(settings?: NodeJS.ProcessEnv): void;

@@ -1,0 +1,33 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { useState } from 'react';
+import { Button, Modal, View } from 'react-native';
+import type { DateChooserProps } from '../types';
+import { pickedDate, pickerRange } from './pickerDates';
+import { styles } from './styles/IosDateChooser.styles';
+
+/** iOS's picker is a bare view that reports every turn of a month, so it gets a sheet and a Done button. */
+export function IosDateChooser({
+  value,
+  latest,
+  onChoose,
+  onDismiss,
+}: DateChooserProps) {
+  const [date, setDate] = useState(value);
+  return (
+    <Modal transparent animationType="fade" onRequestClose={onDismiss}>
+      <View style={styles.scrim} onTouchEnd={onDismiss} />
+      <View style={styles.sheet}>
+        <View style={styles.buttons}>
+          <Button title="Cancel" onPress={onDismiss} />
+          <Button title="Done" onPress={() => onChoose(date)} />
+        </View>
+        <DateTimePicker
+          {...pickerRange({ value: date, latest })}
+          mode="date"
+          display="inline"
+          onValueChange={(_event, instant) => setDate(pickedDate(instant))}
+        />
+      </View>
+    </Modal>
+  );
+}

@@ -1,0 +1,44 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import trimEnd from 'lodash/trimEnd';
+import { Platform } from 'react-native';
+import type { Services } from '../types';
+import { AndroidDateChooser } from './AndroidDateChooser';
+import { ArticleWebView } from './ArticleWebView';
+import { createBackgroundChecks } from './backgroundChecks';
+import { createConnectivity } from './connectivity';
+import { createCrashReporter } from './crashReporter';
+import { fetchWithoutTimers } from './fetchWithoutTimers';
+import { phoneFiles } from './files';
+import { IosDateChooser } from './IosDateChooser';
+import { createNotifier } from './notifier';
+import { keychainTokens } from './tokens';
+import { createVisibility } from './visibility';
+
+interface BuildSettings {
+  backendUrl: string;
+  sentryDsn?: string;
+}
+
+export function createPhoneServices(settings: BuildSettings): Services {
+  const crashes = createCrashReporter(settings.sentryDsn);
+  const url = trimEnd(settings.backendUrl, '/');
+  const keyValue = createAsyncStorage('longwick');
+  const visible = createVisibility();
+  const online = createConnectivity(url, visible);
+  return {
+    backend: { url, fetch: fetchWithoutTimers },
+    files: phoneFiles,
+    keyValue,
+    online,
+    visible,
+    clock: { now: Date.now },
+    tokens: keychainTokens,
+    notifier: createNotifier(keyValue),
+    background: createBackgroundChecks(visible, online, crashes),
+    crashes,
+    billing: null,
+    ArticleView: ArticleWebView,
+    DateChooser: Platform.OS === 'ios' ? IosDateChooser : AndroidDateChooser,
+    AdBanner: null,
+  };
+}
