@@ -78,8 +78,7 @@ export function createHttpSource({
     return address;
   }
 
-  /** Null when the source answers 404. */
-  async function get(path: string, query: Query): Promise<unknown[] | null> {
+  async function get(path: string, query: Query): Promise<unknown[]> {
     if (now() < pausedUntil) {
       throw sourceRateLimited(Math.ceil((pausedUntil - now()) / 1000));
     }
@@ -106,8 +105,9 @@ export function createHttpSource({
         ? sourceTimedOut()
         : sourceFailed(what, reasonOf((error as Error).cause ?? error));
     }
-    if (response.status === 404) {
-      return null;
+    const asked = query.symbol || query.symbols;
+    if (response.status === 404 && asked) {
+      throw unknownSymbol(asked);
     }
     if (response.status === 429) {
       const seconds = pauseSeconds(response.headers.get('Retry-After'), now());
@@ -119,26 +119,25 @@ export function createHttpSource({
 
   /** A source may refuse a batch for one unknown symbol, so halve it until that one stands alone. */
   async function getKnown(path: string, symbols: string[]): Promise<unknown[]> {
-    const rows = await get(path, { symbols: symbols.join(',') });
-    if (rows || symbols.length <= 1) {
-      return rows ?? [];
+    try {
+      return await get(path, { symbols: symbols.join(',') });
+    } catch (error) {
+      if (!(error instanceof ApiError && error.status === 404)) {
+        throw error;
+      }
+      const halves =
+        symbols.length > 1 ? chunk(symbols, Math.ceil(symbols.length / 2)) : [];
+      return (
+        await Promise.all(halves.map(half => getKnown(path, half)))
+      ).flat();
     }
-    const [first, second] = chunk(symbols, Math.ceil(symbols.length / 2));
-    return (
-      await Promise.all([getKnown(path, first), getKnown(path, second)])
-    ).flat();
   }
 
   return {
     quotes: symbols => getKnown('/quotes', symbols),
     news: symbols => getKnown('/news', symbols),
-    search: async (q, market) => (await get('/search', { q, market })) ?? [],
-    async dailyBars(symbol, before) {
-      const rows = await get('/bars', { symbol, compression: 'D', before });
-      if (!rows) {
-        throw unknownSymbol(symbol);
-      }
-      return rows;
-    },
+    search: (q, market) => get('/search', { q, market }),
+    dailyBars: (symbol, before) =>
+      get('/bars', { symbol, compression: 'D', before }),
   };
 }

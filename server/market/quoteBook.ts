@@ -7,21 +7,23 @@ import {
   symbolSchema,
   type Quote,
 } from '../../src/contract/market';
-import { SOURCE_BATCH, type MarketSource } from './MarketSource';
+import { describeFault } from '../ApiError';
+import { SOURCE_BATCH, sourceFailed, type MarketSource } from './MarketSource';
 import { isPence, quoteInPounds } from './pence';
 import { validRows } from './validRows';
 
-const FRESH_MS = 5000;
+const PRICE_FRESH_MS = 5000;
+const UNIT_FRESH_MS = 60 * 60_000;
 const MAX_SYMBOLS = 20_000;
 
-/** A halted symbol has no price, and still tells the unit of its bars. */
-const unpricedSchema = z.object({
+/** The least that a row must say. Without a usable price, it still tells the unit of the symbol's bars. */
+const rowSchema = z.looseObject({
   symbol: symbolSchema,
-  currency: currencySchema.nullish(),
-  lastPrice: z.number().nonpositive().nullish(),
+  currency: currencySchema.optional().catch(undefined),
 });
-const rowSchema = z.union([quoteSchema, unpricedSchema]);
-type Row = z.infer<typeof rowSchema>;
+const unpricedSchema = z
+  .object({ lastPrice: z.number().nonpositive().nullish() })
+  .optional();
 
 interface Entry {
   askedAt: number;
@@ -29,6 +31,8 @@ interface Entry {
   quote?: Quote;
   /** As the source writes it, so pence stay apart from pounds. */
   unit?: string;
+  /** What was wrong with the latest row, if it had a price and could not be read. */
+  fault?: string;
 }
 
 export interface QuoteBook {
@@ -37,16 +41,19 @@ export interface QuoteBook {
   unitOf(symbol: string): Promise<string | undefined>;
 }
 
-const isPriced = (row?: Row): row is Quote => (row?.lastPrice ?? 0) > 0;
-
-function betterQuote(held: Quote | undefined, row?: Row): Quote | undefined {
-  if (
-    !isPriced(row) ||
-    (held && Date.parse(row.quotedAt) < Date.parse(held.quotedAt))
-  ) {
-    return held;
+function judge(row: unknown, held?: Quote): Pick<Entry, 'quote' | 'fault'> {
+  const { data: sent, error } = quoteSchema.safeParse(row);
+  if (error) {
+    const unpriced = unpricedSchema.safeParse(row).success;
+    return {
+      quote: held,
+      fault: unpriced ? undefined : describeFault(error, 'row'),
+    };
   }
-  return isPence(row.currency) ? quoteInPounds(row) : row;
+  if (held && Date.parse(sent.quotedAt) < Date.parse(held.quotedAt)) {
+    return { quote: held };
+  }
+  return { quote: isPence(sent.currency) ? quoteInPounds(sent) : sent };
 }
 
 /** Caches by symbol, so that lists which overlap share their source calls. */
@@ -65,19 +72,18 @@ export function createQuoteBook(
       const row = bySymbol.get(symbol);
       entries.set(symbol, {
         askedAt: now(),
-        quote: betterQuote(held?.quote, row),
+        ...judge(row, held?.quote),
         unit: row?.currency ?? held?.unit,
       });
     }
   }
 
-  function needsCall(symbol: string): boolean {
-    const askedAt = entries.get(symbol)?.askedAt ?? -Infinity;
-    return !underWay.has(symbol) && now() - askedAt >= FRESH_MS;
-  }
-
-  async function refresh(symbols: string[]): Promise<void> {
-    for (const batch of chunk(symbols.filter(needsCall), SOURCE_BATCH)) {
+  async function refresh(symbols: string[], freshMs: number): Promise<void> {
+    const due = symbols.filter(symbol => {
+      const askedAt = entries.get(symbol)?.askedAt ?? -Infinity;
+      return !underWay.has(symbol) && now() - askedAt >= freshMs;
+    });
+    for (const batch of chunk(due, SOURCE_BATCH)) {
       const call = fetchBatch(batch).finally(() =>
         batch.forEach(symbol => underWay.delete(symbol)),
       );
@@ -88,11 +94,20 @@ export function createQuoteBook(
 
   return {
     async quotes(symbols) {
-      await refresh(symbols);
-      return symbols.flatMap(symbol => entries.get(symbol)?.quote ?? []);
+      await refresh(symbols, PRICE_FRESH_MS);
+      const found = symbols.flatMap(symbol => entries.get(symbol) ?? []);
+      const quotes = found.flatMap(({ quote }) => quote ?? []);
+      const fault = found.find(entry => entry.fault)?.fault;
+      if (quotes.length === 0 && fault) {
+        throw sourceFailed('sent quotes of the wrong shape', fault);
+      }
+      return quotes;
     },
     async unitOf(symbol) {
-      await refresh([symbol]);
+      await refresh(
+        [symbol],
+        entries.get(symbol)?.unit ? UNIT_FRESH_MS : PRICE_FRESH_MS,
+      );
       return entries.get(symbol)?.unit;
     },
   };

@@ -63,13 +63,14 @@ test.each([
   'answers 502 while the source %s, and recovers',
   async (_, misbehave, message) => {
     let broken = true;
-    const { call } = await relayTo((_request, reply) =>
+    const { call, clock } = await relayTo((_request, reply) =>
       broken ? misbehave(reply) : reply.end(JSON.stringify([quoteRow('AAPL')])),
     );
     expect(await call('GET /quotes?symbols=AAPL')).toMatchObject(
       refusal(502, 'SOURCE_FAILED', expect.stringMatching(message)),
     );
     broken = false;
+    clock.time += 5000;
     expect((await call('GET /quotes?symbols=AAPL')).body).toEqual([
       quoteRow('AAPL'),
     ]);
@@ -120,4 +121,16 @@ test('gets the other quotes from a source that refuses a batch for one unknown s
   });
   const { body } = await call('GET /quotes?symbols=A,B,NOPE,C,D');
   expect(body.map(quote => quote.symbol)).toEqual(['A', 'B', 'C', 'D']);
+});
+
+test('tells an unknown symbol from a source that lacks the route', async () => {
+  const { call } = await relayTo((_request, reply) =>
+    reply.writeHead(404).end(),
+  );
+  expect(await call('GET /bars?symbol=NOPE')).toMatchObject(
+    refusal(404, 'UNKNOWN_SYMBOL'),
+  );
+  expect(await call('GET /search?q=a')).toMatchObject(
+    refusal(502, 'SOURCE_FAILED'),
+  );
 });

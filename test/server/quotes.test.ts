@@ -106,3 +106,12 @@ describe('London prices', () => {
     );
   });
 });
+
+test('one malformed quote fails neither a batch nor its own bars', async () => {
+  const { relay, source } = openRelay({
+    quoteRows: [quoteRow('A'), quoteRow('B', { change: null })],
+  });
+  await relay.quotes(['A']);
+  expect(await relay.quotes(['A', 'B'])).toEqual([quoteRow('A')]);
+  expect(await relay.bars('B', 'D')).toEqual(source.days);
+});
