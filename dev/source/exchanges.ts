@@ -86,12 +86,13 @@ export function isOpen(
 ): boolean {
   const weekday = weekdayOf(day);
   const monthDay = date.slice(5);
-  const closes = ([from, to = from, on = weekday]: Holiday) =>
-    on === weekday && monthDay >= from && monthDay <= to;
+  const holidays = EVERYWHERE.concat(market ? EXCHANGES[market].holidays : []);
   return (
     weekday <= FRIDAY &&
-    !EVERYWHERE.some(closes) &&
-    !(market && EXCHANGES[market].holidays.some(closes))
+    !holidays.some(
+      ([from, to = from, on = weekday]) =>
+        on === weekday && monthDay >= from && monthDay <= to,
+    )
   );
 }
 

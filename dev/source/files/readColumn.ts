@@ -15,7 +15,7 @@ export interface ValueKind<T> {
   remedy: string;
 }
 
-function faultAt({ text, line }: Cell, cause: string): Error {
+export function faultAt({ text, line }: Cell, cause: string): Error {
   return new Error(`line ${line}: "${text}" ${cause}`);
 }
 

@@ -3,9 +3,10 @@ import { basename } from 'node:path';
 import chunk from 'lodash/chunk';
 import dropRightWhile from 'lodash/dropRightWhile';
 import sortBy from 'lodash/sortBy';
+import uniqBy from 'lodash/uniqBy';
 import { reasonOf } from '../../../server/ApiError';
 import type { SourceBar } from '../../../server/market/cleanBars';
-import { readColumn } from './readColumn';
+import { faultAt, readColumn } from './readColumn';
 import { readTable } from './readTable';
 import { DATES, NUMBERS } from './valueKinds';
 
@@ -17,6 +18,13 @@ export function parsePrices(text: string): SourceBar[] {
     throw new Error('it is not UTF-8 text. Save it as "CSV UTF-8"');
   }
   const cellsOf = readTable(text);
+  const [, secondSymbol] = uniqBy(
+    cellsOf('symbol').filter(cell => cell.text),
+    'text',
+  );
+  if (secondSymbol) {
+    throw faultAt(secondSymbol, 'is a second symbol. Give each its own file');
+  }
   const dates = readColumn(cellsOf('date'), DATES);
   const numbers = NUMBER_COLUMNS.flatMap(cellsOf);
   const [open, high, low, close, volume] = chunk(

@@ -7,6 +7,7 @@ const DELIMITERS = [',', ';', '\t', '|'];
 
 /** The headings that each column goes by, best first, in lower-case letters alone. */
 const HEADINGS = {
+  symbol: ['symbol', 'ticker'],
   date: ['date', 'datum', 'day', 'datetime', 'timestamp', 'time'],
   open: ['open', 'openprice', 'eroffnung', 'erster'],
   high: ['high', 'highprice', 'hoch'],
@@ -69,7 +70,7 @@ export function readTable(text: string): (column: Column) => Cell[] {
   );
   if (ragged) {
     throw new Error(
-      `line ${ragged.info.lines}: has ${ragged.record.length} values under ${width} headings`,
+      `line ${ragged.info.lines}: the header has ${width} columns, and this line has ${ragged.record.length}`,
     );
   }
 

@@ -8,28 +8,26 @@ import type { Spelling, ValueKind } from './readColumn';
 const TIME_OF_DAY = /[T\s,]+\d{1,2}:\d\d.*$/;
 const NO_VALUE = /^(|-+|null|none|nan|#?n\/?a)$/i;
 const CURRENCY_SIGN = /^[A-Z]{0,2}[$£€₹¥]\s*|\s*[$£€₹¥]$/g;
+const UNMISTAKABLE_DATES = [
+  'YYYY MM DD',
+  'YYYYMMDD',
+  'DD MMM YYYY',
+  'DD MMMM YYYY',
+  'MMM DD YYYY',
+  'MMMM DD YYYY',
+  'DD MMM YY',
+];
+const EXPONENT_OF: Record<string, string> = { K: 'e3', M: 'e6', B: 'e9' };
 
 /** The date is taken as written: a time or zone after it never moves it. */
 function dateSpelling(...formats: string[]): Spelling<CalendarDate> {
-  const unmistakable = [
-    'YYYY M D',
-    'YYYYMMDD',
-    'D MMM YYYY',
-    'D MMMM YYYY',
-    'MMM D YYYY',
-    'MMMM D YYYY',
-    'D MMM YY',
-  ];
   return text => {
     const written = text.replace(TIME_OF_DAY, '');
     if (calendarDateSchema.safeParse(written).success) {
       return written;
     }
-    const parts = written
-      .replace(/[\s,./-]+/g, ' ')
-      .replace(/\b0(?=\d )/g, '')
-      .replace(/^(\d{4} \d+ )0/, '$1');
-    for (const format of [...formats, ...unmistakable]) {
+    const parts = written.replace(/[\s,./-]+/g, ' ').replace(/\b\d\b/g, '0$&');
+    for (const format of [...formats, ...UNMISTAKABLE_DATES]) {
       const date = moment.utc(parts, format, true);
       if (date.isValid()) {
         // Prices are history, so "62" is 1962.
@@ -56,7 +54,9 @@ function numberSpelling(
     if (NO_VALUE.test(text)) {
       return null;
     }
-    const bare = text.replace(CURRENCY_SIGN, '');
+    const bare = text
+      .replace(CURRENCY_SIGN, '')
+      .replace(/[KMB]$/, size => EXPONENT_OF[size]);
     const value =
       bare && shape.test(bare)
         ? Number(bare.replace(groups, '').replace(decimalMark, '.'))
@@ -68,8 +68,9 @@ function numberSpelling(
 export const DATES: ValueKind<CalendarDate> = {
   name: 'date',
   spellings: [
-    dateSpelling('M D YYYY', 'M D YY'),
-    dateSpelling('D M YYYY', 'D M YY'),
+    dateSpelling('MM DD YYYY', 'MM DD YY'),
+    dateSpelling('DD MM YYYY', 'DD MM YY'),
+    dateSpelling('YY MM DD'),
   ],
   remedy: 'Write dates like 2024-05-31',
 };

@@ -18,6 +18,8 @@ export interface Walk {
 
 const DAYS_PER_YEAR = 365.2425;
 const SESSIONS_PER_QUARTER = 63;
+/** The share of its distance from the course that a price makes up each day. */
+const PULL = 0.005;
 
 /** Slumps that all stocks share, as a factor on their course. */
 // prettier-ignore
@@ -54,6 +56,7 @@ export function walkPrices(
   const { normal, uniform } = seededRandom(seed);
   const levelAt = (year: number) =>
     logLevel(course, year) + (market ? logLevel(SLUMPS, year) : 0);
+  const wick = (spread: number) => spread * (0.04 + 0.38 * Math.abs(normal()));
   const resultsSession = Math.floor(uniform() * SESSIONS_PER_QUARTER);
   const [[firstYear]] = course;
   const bars: Bar[] = [];
@@ -82,8 +85,7 @@ export function walkPrices(
     interest = 0.95 * interest + 0.07 * normal();
 
     const open = price + gap * spread;
-    const close = open + body * spread + tide + drift + 0.012 * (level - price);
-    const wick = () => spread * (0.04 + 0.38 * Math.abs(normal()));
+    const close = open + body * spread + tide + drift + PULL * (level - price);
     const surprise = Math.abs(gap) + Math.abs(body);
     const activity =
       (0.6 + (0.4 * surprise * spread) / volatility) *
@@ -91,8 +93,8 @@ export function walkPrices(
     bars.push({
       date,
       open: Math.exp(open),
-      high: Math.exp(Math.max(open, close) + wick()),
-      low: Math.exp(Math.min(open, close) - wick()),
+      high: Math.exp(Math.max(open, close) + wick(spread)),
+      low: Math.exp(Math.min(open, close) - wick(spread)),
       close: Math.exp(close),
       volume: market ? Math.round((volume * activity) / 100) * 100 : null,
     });
