@@ -65,7 +65,9 @@ function valueSchema({ initial, min, max, whole }: ParamRule) {
 }
 
 /** Fills in missing parameters, drops unknown ones, and reports a fault at its own name. */
-export function paramsSchema(rules: ParamRules): z.ZodType<Params> {
+export function paramsSchema(
+  rules: ParamRules,
+): z.ZodType<Params, Partial<Params>> {
   return z.object(mapValues(rules, valueSchema)).superRefine((params, ctx) => {
     for (const [name, { above, atLeast }] of Object.entries(rules)) {
       const refuse = (need: string, other: string) =>

@@ -41,7 +41,7 @@ export const volumes = [
     unit: 'volume',
     params: { period: periodOf(20) },
     compute: ({ volume }, { period }) => ({
-      volume,
+      volume: volume.slice(),
       average: sma(volume, period),
     }),
     warmUp: ({ period }) => period,

@@ -13,10 +13,15 @@ export const drawingTextForm = z.object({
     .max(MAX_TEXT_LENGTH, `Use at most ${MAX_TEXT_LENGTH} characters`),
 });
 
+type Typed = Record<string, string>;
+
 /** Reads typed parameters, then holds them to the indicator's own rules. */
 export function paramsForm({
   params,
   schema,
-}: IndicatorDefinition): z.ZodType<Params, Record<string, string>> {
-  return z.object(mapValues(params, () => decimalSchema)).pipe(schema());
+}: IndicatorDefinition): z.ZodType<Params, Typed> {
+  const numbers: z.ZodType<Partial<Params>, Typed> = z.object(
+    mapValues(params, () => decimalSchema),
+  );
+  return numbers.pipe(schema());
 }

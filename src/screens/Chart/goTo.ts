@@ -18,6 +18,8 @@ export const RANGES = [
   { label: 'Max', months: MAX_BARS - 1 },
 ];
 
+const PERIODS = { D: 'day', W: 'isoWeek', M: 'month' } as const;
+
 /** Calendar days to a bar, allowing for weekends and holidays. */
 const DAYS_PER_BAR: Record<Compression, number> = { D: 1.5, W: 7, M: 31 };
 
@@ -32,9 +34,16 @@ export type Step =
   | { kind: 'show' };
 
 /** Counts back from the newest bar, so a range is full even when the prices are old. */
-export function rangeStart(series: PriceSeries, months: number): CalendarDate {
-  return moment
+export function rangeStart(
+  series: PriceSeries,
+  months: number,
+  today: CalendarDate,
+): CalendarDate {
+  const newestEnds = moment
     .utc(toCalendarDate(lastDay(series)))
+    .endOf(PERIODS[series.compression]);
+  return moment
+    .min(newestEnds, moment.utc(today))
     .subtract(months, 'months')
     .format('YYYY-MM-DD');
 }

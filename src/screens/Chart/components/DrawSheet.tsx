@@ -23,7 +23,7 @@ function whereabouts({ tool, points }: ChartDrawing, symbol: string): string {
       const level = formatPrice(price, priceDecimals(price, symbol));
       return tool === 'horizontal' ? level : `${level} on ${formatDate(date)}`;
     })
-    .join(' to ');
+    .join('\n');
 }
 
 /** The tools, and a list that reaches drawings that are out of view or out of a screen reader's touch. */

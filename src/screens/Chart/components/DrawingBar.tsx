@@ -42,7 +42,7 @@ function Strip({ editor, chart }: Pick<Props, 'editor' | 'chart'>) {
   return editor.selected ? (
     <ScrollView
       horizontal
-      showsHorizontalScrollIndicator={false}
+      persistentScrollbar
       contentContainerStyle={styles.inks}
     >
       <InkPicker value={editor.selected.ink} onChange={editor.recolour} />

@@ -37,7 +37,7 @@ export function GoToSheet({
   onCompress,
 }: Props) {
   const styles = useStyles(chartSheetStyles);
-  const { clock } = useServices();
+  const today = localDate(useServices().clock.now());
   const [chosen, setChosen] = useState<CalendarDate>();
   const { start, cancel, progress } = useGoTo({
     chart,
@@ -48,7 +48,7 @@ export function GoToSheet({
 
   function showRange(months: number) {
     if (history.series) {
-      start({ kind: 'since', date: rangeStart(history.series, months) });
+      start({ kind: 'since', date: rangeStart(history.series, months, today) });
     }
   }
 
@@ -94,7 +94,7 @@ export function GoToSheet({
         </Field>
         <DateField
           label="Date"
-          value={chosen ?? chart.range?.last ?? localDate(clock.now())}
+          value={chosen ?? chart.range?.last ?? today}
           onChange={showDate}
         />
       </View>

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import {
+  AppText,
   Button,
   Field,
   FormTextField,
@@ -73,10 +74,12 @@ export function IndicatorForm({
     <Sheet
       {...sheet}
       title={definition.name}
-      subtitle={definition.summary}
       footer={footer}
       unsaved={formState.isDirty}
     >
+      <AppText variant="small" color="secondaryText">
+        {definition.summary}
+      </AppText>
       <View style={styles.grid}>
         {rules.map(([name, { label, whole }]) => (
           <FormTextField

@@ -9,7 +9,7 @@ export const deskStyles = ({ colors, radius, space }: Theme) =>
     screen: { flex: 1, backgroundColor: colors.surface },
     body: { flex: 1 },
     status: { position: 'absolute', inset: 0, backgroundColor: colors.surface },
-    readout: { flex: READOUT_SHARE },
+    readout: { flex: READOUT_SHARE, marginRight: space.md },
     readoutRow: {
       paddingHorizontal: space.sm,
       borderBottomWidth: StyleSheet.hairlineWidth,
