@@ -1,14 +1,11 @@
-import { BACKEND_PATH } from './backendPath';
+import { BACKEND_PATH } from './relayedBackend';
 
-/** Lets the page reload with the browser's network cut. Call it once the app's files have loaded. */
+/** Lets the page reload with the browser's network cut. Call it once the page's files have loaded. */
 export async function keepPageOffline(): Promise<void> {
   const { serviceWorker } = navigator;
-  const isFirstVisit = !serviceWorker.controller;
   await serviceWorker.register(`/offline-worker.js?backend=${BACKEND_PATH}`);
-  if (isFirstVisit) {
-    const { active } = await serviceWorker.ready;
-    active?.postMessage(
-      performance.getEntriesByType('resource').map(({ name }) => name),
-    );
-  }
+  const { active } = await serviceWorker.ready;
+  active?.postMessage(
+    performance.getEntriesByType('resource').map(({ name }) => name),
+  );
 }

@@ -4,7 +4,7 @@ import { AdPlaceholder } from '../standIns/AdPlaceholder';
 import { createDeviceStandIns } from '../standIns/device';
 import type { DeviceKnobs } from '../standIns/deviceKnobs';
 import { whileOnline } from '../standIns/network';
-import { BACKEND_PATH } from './backendPath';
+import { relayedBackend } from './relayedBackend';
 import { ArticleFrame } from './standIns/ArticleFrame';
 import { DateDialog } from './standIns/DateDialog';
 import { createIndexedDbFiles } from './standIns/indexedDbFiles';
@@ -18,10 +18,7 @@ export function createBrowserServices(knobs: DeviceKnobs) {
     ...createDeviceStandIns(knobs),
     online,
     visible: pageVisible(knobs.visible),
-    backend: whileOnline(online, {
-      url: location.origin + BACKEND_PATH,
-      fetch: (url, init) => fetch(url, init),
-    }),
+    backend: whileOnline(online, relayedBackend),
     files: createIndexedDbFiles(),
     keyValue: createAsyncStorage('longwick'),
     crashes: { report: (error: unknown) => console.error(error) },

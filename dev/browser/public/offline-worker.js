@@ -23,6 +23,11 @@ async function networkFirst(event) {
   }
 }
 
+async function keepIfMissing(file) {
+  const cache = await caches.open(CACHE);
+  return (await cache.match(file)) ?? cache.add(file);
+}
+
 function isOwnFile(address) {
   const { origin, pathname } = new URL(address);
   return origin === location.origin && !pathname.startsWith(`${backendPath}/`);
@@ -40,5 +45,5 @@ self.addEventListener('fetch', event => {
 // The first visit loads its files before this worker exists, and names them here.
 self.addEventListener('message', event => {
   const files = [PAGE, ...new Set(event.data.filter(isOwnFile))];
-  event.waitUntil(caches.open(CACHE).then(cache => cache.addAll(files)));
+  event.waitUntil(Promise.allSettled(files.map(keepIfMissing)));
 });

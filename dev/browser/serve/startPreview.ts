@@ -1,7 +1,7 @@
 import path from 'node:path';
 import webpack from 'webpack';
 import WebpackDevServer from 'webpack-dev-server';
-import { BACKEND_PATH } from '../backendPath';
+import { BACKEND_PATH } from '../relayedBackend';
 import { relayTo } from './relayTo';
 import { webpackConfig } from './webpackConfig';
 

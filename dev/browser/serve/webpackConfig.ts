@@ -24,7 +24,6 @@ const SHIP_WORKLETS = inPackages(
   '@shopify/react-native-skia/lib/module/sksg',
   'react-native-gesture-handler',
   'react-native-reanimated',
-  'react-native-sortables',
   'react-native-worklets',
 );
 

@@ -11,15 +11,27 @@ export function createStoredKnobs(): DeviceKnobs {
   const knobs = createDeviceKnobs();
   Object.entries(knobs).forEach(([name, knob]: [string, Cell<unknown>]) => {
     const key = KNOB_KEY_PREFIX + name;
-    const load = () => {
-      const stored = localStorage.getItem(key);
-      if (stored !== null) {
-        knob.set(JSON.parse(stored));
+    let stored: string | null = null;
+
+    function follow(text: string | null) {
+      stored = text;
+      if (text !== null) {
+        knob.set(JSON.parse(text));
       }
-    };
-    load();
-    window.addEventListener('storage', event => event.key === key && load());
-    knob.subscribe(value => localStorage.setItem(key, JSON.stringify(value)));
+    }
+    follow(localStorage.getItem(key));
+    window.addEventListener(
+      'storage',
+      event => event.key === key && follow(event.newValue),
+    );
+
+    knob.subscribe(value => {
+      // Writing back what another window just wrote would echo between the two.
+      if (JSON.stringify(value) !== stored) {
+        stored = JSON.stringify(value);
+        localStorage.setItem(key, stored);
+      }
+    });
   });
   return knobs;
 }

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { WebView } from 'react-native-webview';
+import { webHost } from '../../utils/webHost';
 import type { ArticleViewProps } from '../types';
 
-const isWebPage = (url: string) => /^https?:\/\//i.test(url);
+const isWebPage = (url: string) => webHost(url) !== null;
 
 /** A link outside this list is handed to whichever app claims it, so the list lets all through to be judged here. */
 const EVERY_ORIGIN = ['*'];

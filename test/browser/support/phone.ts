@@ -44,8 +44,9 @@ export class Phone {
       ([prefix, values]) => {
         for (const [name, value] of Object.entries(values)) {
           const key = prefix + name;
-          localStorage.setItem(key, JSON.stringify(value));
-          window.dispatchEvent(new StorageEvent('storage', { key }));
+          const newValue = JSON.stringify(value);
+          localStorage.setItem(key, newValue);
+          window.dispatchEvent(new StorageEvent('storage', { key, newValue }));
         }
       },
       [KNOB_KEY_PREFIX, state] as const,

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 import express from 'express';
-import { BACKEND_PATH } from '../../../dev/browser/backendPath';
+import { BACKEND_PATH } from '../../../dev/browser/relayedBackend';
 import { relayTo } from '../../../dev/browser/serve/relayTo';
 
 const PUBLIC_FOLDER = path.resolve(__dirname, '../../../dev/browser/public');
