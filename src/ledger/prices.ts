@@ -32,13 +32,14 @@ export function markIn(
   currency: string,
 ): Mark | null {
   const quote = quotes[symbol];
-  const rate = quote && exchangeRate(quotes, quote.currency, currency);
+  const rate =
+    quote && exchangeRate(quotes, quote.currency, currency)?.toNumber();
   if (!quote || !rate) {
     return null;
   }
   return {
-    lastPrice: rate.times(quote.lastPrice).toNumber(),
-    change: rate.times(quote.change).toNumber(),
+    lastPrice: quote.lastPrice * rate,
+    change: quote.change * rate,
     tradingDate: quote.tradingDate ?? quote.quotedAt.slice(0, 10),
   };
 }

@@ -34,7 +34,7 @@ function Matches({ filter, onChoose }: Chooses & { filter: string }) {
         <AppText variant="small" color="secondaryText">
           {unlisted > 0
             ? `Type to find the other ${unlisted}.`
-            : 'A symbol that is not on this phone yet needs a connection.'}
+            : 'Search is offline. Any other symbol needs a connection.'}
         </AppText>
       </View>
     </>
@@ -57,8 +57,7 @@ export function KnownSymbolsSheet({ open, onClose, onChoose }: Props) {
     <Sheet
       open={open}
       onClose={close}
-      title="Choose a symbol"
-      subtitle="Search is offline. These are on this phone."
+      title="Symbols on this phone"
       tall
       flush
       header={

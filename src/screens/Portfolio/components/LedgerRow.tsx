@@ -41,14 +41,15 @@ interface Props {
 function PlainLedgerRow({ transaction, problem, onEdit, onDelete }: Props) {
   const styles = useStyles(portfolioStyles);
   const money = useMoney(transaction.currency);
+  const { amount, detail } = describe(transaction, money);
   return (
     <Card flush style={styles.row}>
       <View style={styles.fill}>
         <FigureRow
-          {...describe(transaction, money)}
           testID="transaction-row"
-          title={formatDate(transaction.date)}
-          tag={transaction.type}
+          title={transaction.type}
+          amount={amount}
+          detail={`${formatDate(transaction.date)} · ${detail}`}
           warning={problem && 'Not counted'}
           problem={problem && explain(problem)}
           note={transaction.note}

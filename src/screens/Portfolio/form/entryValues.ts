@@ -1,3 +1,4 @@
+import pick from 'lodash/pick';
 import { z } from 'zod';
 import type { CalendarDate } from '../../../contract/calendar';
 import { noteSchema, type TransactionType } from '../../../contract/records';
@@ -72,21 +73,23 @@ const shownFields = z.discriminatedUnion('type', [
   }),
 ]);
 
+function toEntry(fields: z.output<typeof shownFields>): ReadEntry {
+  if (fields.type !== 'Dividend') {
+    return { ...NO_TERMS, ...fields };
+  }
+  const entry = { ...NO_TERMS, ...pick(fields, 'type', 'date', 'note', 'fee') };
+  if (fields.paidAs === 'total') {
+    return { ...entry, amount: fields.amount };
+  }
+  const { shares: quantity, perShare: price } = fields;
+  return { ...entry, quantity, price, amount: grossAmount(quantity, price) };
+}
+
 /** Reads the fields that the chosen type shows. Whether their numbers make sense is for the ledger to say. */
 export const entrySchema = z
   .transform((values: EntryValues) => values as z.input<typeof shownFields>)
   .pipe(shownFields)
-  .transform(
-    (fields): ReadEntry => ({
-      ...NO_TERMS,
-      ...fields,
-      ...('perShare' in fields && {
-        quantity: fields.shares,
-        price: fields.perShare,
-        amount: grossAmount(fields.shares, fields.perShare),
-      }),
-    }),
-  );
+  .transform(toEntry);
 
 export function blankValues(today: CalendarDate): EntryValues {
   return {

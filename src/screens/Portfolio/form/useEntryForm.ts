@@ -107,7 +107,7 @@ export function useEntryForm(target: Target): EntryForm {
         message: 'Choose the currency that you paid in.',
       });
     }
-    const found = findPence(entry, context);
+    const found = entry.price !== edited?.price && findPence(entry, context);
     return found ? setDoubt(found) : save(entry);
   });
 
