@@ -2,7 +2,7 @@ import once from 'lodash/once';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
-import { SCRIM_OPACITY, sheetStyles } from '../styles/Sheet.styles';
+import { RISE, SCRIM_OPACITY, sheetStyles } from '../styles/Sheet.styles';
 import { useTheme } from '../ThemeScope';
 import { useStableCallback } from '../useStableCallback';
 import { useStyles } from '../useStyles';
@@ -60,6 +60,7 @@ export function SheetSurface({ leaving, onDismiss, onGone, children }: Props) {
       ref={sheet}
       gestureEnabled
       disableElevation
+      openAnimationConfig={RISE}
       onRequestClose={requestClose}
       onClose={reportGone}
       overlayColor={colors.scrim}

@@ -3,6 +3,14 @@ import type { Theme } from '../../theme';
 
 export const SCRIM_OPACITY = 0.5;
 
+/** A spring that stops dead on arrival, so that rows hold still under a quick finger. */
+export const RISE = {
+  mass: 1,
+  stiffness: 500,
+  damping: 40,
+  overshootClamping: true,
+};
+
 /** Keeps a sheet in landscape readable, and clear of the notch. */
 const WIDEST = 560;
 /** A tall sheet shrinks from this to fit the screen and the keyboard. */
@@ -33,7 +41,7 @@ export const sheetStyles = ({ colors, radius, shadow, space }: Theme) =>
       paddingLeft: space.md,
       padding: space.xs,
     },
-    titles: { flex: 1 },
+    titles: { flex: 1, paddingVertical: space.xs },
     header: {
       paddingHorizontal: space.md,
       paddingBottom: space.sm,

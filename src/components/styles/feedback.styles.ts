@@ -5,6 +5,8 @@ import { ADD_BUTTON_CLEARANCE } from './Button.styles';
 const BADGE = 72;
 const MESSAGE_WIDTH = 300;
 const ACTION_WIDTH = 160;
+/** The most that lies under an add button, which a toast must not cover. */
+const TABS_AND_BANNER = 100;
 
 export const feedbackStyles = ({
   colors,
@@ -50,8 +52,7 @@ export const feedbackStyles = ({
     },
     message: { maxWidth: MESSAGE_WIDTH },
     statusAction: { marginTop: space.md, minWidth: ACTION_WIDTH },
-    // Above both the tab bar and the add button.
-    toastPlace: { bottom: touchTarget + ADD_BUTTON_CLEARANCE },
+    toastPlace: { bottom: TABS_AND_BANNER + ADD_BUTTON_CLEARANCE },
     toast: { marginHorizontal: space.md, borderRadius: radius.md },
     toastAction: { minHeight: touchTarget, paddingHorizontal: space.sm },
     toastActionLabel: {

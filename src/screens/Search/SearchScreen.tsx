@@ -65,7 +65,7 @@ export function SearchScreen({
     <Page title="Search" subtitle={subtitles[params.purpose]}>
       <TextField
         label="Symbol or name"
-        placeholder="AAPL, Apple or EUR/USD"
+        placeholder="e.g. AAPL, Apple or EUR/USD"
         value={text}
         onChangeText={setText}
         editable={!offline}

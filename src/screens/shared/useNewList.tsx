@@ -25,7 +25,7 @@ export function useNewList(
         open={naming}
         onClose={() => setNaming(false)}
         title="New list"
-        placeholder="Tech, Dividends, To research…"
+        placeholder="e.g. Tech"
         submitLabel="Create"
         onSubmit={name => {
           const id = dispatch(createList(name));

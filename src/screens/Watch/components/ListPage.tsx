@@ -75,7 +75,7 @@ export function ListPage({ list, newList }: Props) {
           <EmptyView
             icon="chart-line"
             title="Nothing here yet"
-            message="Tap + to search for a stock or a currency pair."
+            message="Tap + to add a stock or a currency pair."
           />
         )}
         <AddButton label="Add symbol" onPress={search} />
