@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useStore } from 'react-redux';
 import { useLeaveGuard } from '../../components';
+import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/types';
-import { selectOtherOwner } from '../../store/account/selectors';
+import { selectAccount, selectOtherOwner } from '../../store/account/selectors';
 import type { RootState } from '../../store/types';
 import { AddressStep } from './components/AddressStep';
 import { BringAlongStep } from './components/BringAlongStep';
@@ -17,11 +18,13 @@ type Step =
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const store = useStore<RootState>();
+  const account = useAppSelector(selectAccount);
+  const returning = account.session === 'expired' ? account.owner : null;
   const [step, setStep] = useState<Step>({ name: 'address' });
   // The address lives here, so that it is still typed when the user goes back to correct it.
   const addressForm = useForm({
     resolver: addressResolver,
-    defaultValues: { email: '' },
+    defaultValues: { email: returning?.email ?? '' },
   });
   const { prompt, leave } = useLeaveGuard(addressForm.formState.isDirty);
 

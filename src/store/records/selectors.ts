@@ -28,8 +28,9 @@ const liveInPage = weakMapMemoize((page: Page) =>
     .map(toLive),
 );
 
+// `concat` copies a page at a time, where `flatMap` would visit each row.
 const liveInTable = weakMapMemoize((table: Table) =>
-  table.flatMap(page => liveInPage(page)),
+  ([] as unknown[]).concat(...table.map(page => liveInPage(page))),
 );
 
 /**
