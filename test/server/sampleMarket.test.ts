@@ -55,13 +55,11 @@ test('a history has holidays, wild spells, and volume that follows moves', () =>
   const moveOn = day =>
     Math.abs(Math.log(rows[day].close / rows[day - 1].close));
   const days = sortBy(
-    rows
-      .slice(1, -1)
-      .map(({ volume }, index) => ({
-        volume,
-        move: moveOn(index + 1),
-        next: moveOn(index + 2),
-      })),
+    rows.slice(1, -1).map(({ volume }, index) => ({
+      volume,
+      move: moveOn(index + 1),
+      next: moveOn(index + 2),
+    })),
     'move',
   );
   const wildOverCalm = field =>

@@ -10,7 +10,9 @@ CREATE TABLE records (
   body text NOT NULL,
   PRIMARY KEY (user_id, id)
 );
-CREATE INDEX records_by_revision ON records (user_id, revision);
+
+-- The condition is always true. It keeps look-ups by id off this index.
+CREATE INDEX records_by_revision ON records (user_id, revision) WHERE revision > 0;
 
 -- Down Migration
 

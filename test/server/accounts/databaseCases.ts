@@ -55,6 +55,35 @@ export function databaseCases(databaseUrl) {
     expect(await database.query('TABLE sign_in_codes')).toHaveLength(1);
   });
 
+  test('reads only the rows asked for, from an account that its statistics have not seen', async () => {
+    const { signIn, database } = await start();
+    const lists = times(600, index => list(`list-${index}`, 'Tech'));
+    await (await signIn('other@example.com')).sync(lists);
+    await database.query('ANALYZE records');
+    const { userId, sync } = await signIn(email);
+    await sync(lists);
+
+    const rowsRead = await database.transaction(async query => {
+      const readSoFar = async () => {
+        const [{ rows }] = await query(
+          "SELECT seq_tup_read + idx_tup_fetch AS rows FROM pg_stat_xact_user_tables WHERE relname = 'records'",
+        );
+        return rows;
+      };
+      const before = await readSoFar();
+      const { records } = createPostgresAccountStore({
+        transaction: work => work(query),
+      });
+      await records.hold(userId, async held => {
+        await held.find(lists.slice(-100).map(({ id }) => id));
+        await held.changedSince(0, 10);
+      });
+      return (await readSoFar()) - before;
+    });
+    expect(rowsRead).toBeGreaterThanOrEqual(110);
+    expect(rowsRead).toBeLessThan(120);
+  });
+
   test('while it is away, accounts get 503 and prices go on; then all recovers', async () => {
     const { signIn, signInWith, call, link } = await start();
     const { sync } = await signIn(email);
