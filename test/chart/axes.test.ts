@@ -6,6 +6,7 @@ import { themes } from '../../src/theme';
 import { toSeries } from '../../src/utils/series';
 import {
   flatBars,
+  markedBars,
   pixelsOf,
   place,
   runsWhere,
@@ -114,13 +115,7 @@ describe('candles', () => {
   test.each([20, 47, 100, 180])(
     'at %i bars are alike, centred on their wicks and unblurred',
     count => {
-      const bars = flatBars(400).map(bar => ({
-        ...bar,
-        open: 99,
-        close: 101,
-        low: 97,
-        high: 103,
-      }));
+      const bars = markedBars(400);
       const rig = place(
         zoomTo(createRig().load(bars), count),
         bars[200].date,
@@ -164,13 +159,7 @@ describe('candles', () => {
 
   test('are hollow when rising in high contrast', () => {
     const theme = themes.highContrast;
-    const bars = flatBars(1).map(bar => ({
-      ...bar,
-      open: 99,
-      close: 101,
-      low: 97,
-      high: 103,
-    }));
+    const bars = markedBars(1);
     const rig = zoomTo(createRig().load(bars, { theme }), 20);
     const { colorAt } = pixelsOf(rig.image());
     const row = Math.round(yOfValue(scaleOf(rig), 100.2) * 3);

@@ -48,3 +48,13 @@ export function flatBars(count, price = 100) {
     volume: 0,
   }));
 }
+
+/** Alike rising candles, but for those so many bars from the end, which fall. */
+export function markedBars(count, ...fromEnd) {
+  return flatBars(count).map((bar, index) => {
+    const [open, close] = fromEnd.includes(count - index)
+      ? [101, 99]
+      : [99, 101];
+    return { ...bar, open, close, low: 97, high: 103 };
+  });
+}

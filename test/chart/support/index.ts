@@ -4,7 +4,8 @@ import { loadGraphics } from './graphics';
 import { Rig } from './Rig';
 
 export * from './bars';
-export { pixelsOf, runsWhere } from './graphics';
+export { pixelsOf } from './graphics';
+export { runsWhere } from './runs';
 
 /** Loads Skia once for a test file, and gives a function that makes rigs on it. */
 export function setUpRigs() {
