@@ -1,14 +1,11 @@
 const path = require('node:path');
 const { checkReleaseSettings } = require('./scripts/checkReleaseSettings');
 
+const INLINE_SETTINGS = 'transform-inline-environment-variables';
 const is = file => filename => filename === path.join(__dirname, file);
-const inlineSettings = { plugins: ['transform-inline-environment-variables'] };
 
 // Every release compiles index.js, whether npm, Gradle or Xcode drives it.
-function releaseSettings() {
-  checkReleaseSettings();
-  return inlineSettings;
-}
+const refuseBadSettings = () => ({ pre: () => checkReleaseSettings() });
 
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
@@ -18,7 +15,7 @@ module.exports = {
     'react-native-worklets/plugin',
   ],
   overrides: [
-    { test: is('index.js'), presets: [releaseSettings] },
-    { test: is('dev/phone/index.js'), ...inlineSettings },
+    { test: is('index.js'), plugins: [refuseBadSettings, INLINE_SETTINGS] },
+    { test: is('dev/phone/index.js'), plugins: [INLINE_SETTINGS] },
   ],
 };

@@ -1,25 +1,26 @@
 import noop from 'lodash/noop';
 import once from 'lodash/once';
-import { Platform } from 'react-native';
-import BackgroundFetch from 'react-native-background-fetch';
+import type { PlatformOSType } from 'react-native';
+import type BackgroundFetch from 'react-native-background-fetch';
 import type { BackgroundChecks, CrashReporter, Signal } from '../types';
 import type { Connectivity } from './connectivity';
 
-const SCHEDULE = {
-  minimumFetchInterval: 15,
-  requiredNetworkType: BackgroundFetch.NETWORK_TYPE_ANY,
-  stopOnTerminate: false,
-  startOnBoot: true,
-  enableHeadless: true,
-};
+const INTERVAL_MINUTES = 15;
 
-/** Call it as the bundle loads: a launch for a check alone mounts no screen. The latest task registered is the one run. */
+interface Phone {
+  os: PlatformOSType;
+  visible: Signal;
+  online: Connectivity;
+  crashes: CrashReporter;
+}
+
+/** Call it as the bundle loads: a launch for a check alone may mount no screen. The latest task registered is the one run. */
 export function createBackgroundChecks(
-  visible: Signal,
-  online: Connectivity,
-  crashes: CrashReporter,
+  scheduler: typeof BackgroundFetch,
+  { os, visible, online, crashes }: Phone,
 ): BackgroundChecks {
   let registered: (() => Promise<void>) | undefined;
+  const finish = (taskId: string) => scheduler.finish(taskId);
 
   async function run(taskId: string) {
     try {
@@ -28,24 +29,29 @@ export function createBackgroundChecks(
     } catch (error) {
       crashes.report(error);
     } finally {
-      BackgroundFetch.finish(taskId);
+      finish(taskId);
     }
   }
 
-  if (Platform.OS === 'android') {
-    BackgroundFetch.registerHeadlessTask(async ({ taskId, timeout }) =>
-      timeout ? BackgroundFetch.finish(taskId) : run(taskId),
+  if (os === 'android') {
+    scheduler.registerHeadlessTask(async ({ taskId, timeout }) =>
+      timeout ? finish(taskId) : run(taskId),
     );
   }
 
-  const schedule = once(() =>
+  const schedule = once(() => {
+    const settings = {
+      minimumFetchInterval: INTERVAL_MINUTES,
+      requiredNetworkType: scheduler.NETWORK_TYPE_ANY,
+      stopOnTerminate: false,
+      startOnBoot: true,
+      enableHeadless: true,
+    };
     // It rejects when the user has turned Background App Refresh off, which is their choice.
-    BackgroundFetch.configure(SCHEDULE, run, BackgroundFetch.finish).catch(
-      noop,
-    ),
-  );
+    scheduler.configure(settings, run, finish).catch(noop);
+  });
   // Scheduling from Android's headless launch would replace the job that is running.
-  if (Platform.OS === 'ios' || visible.current()) {
+  if (os === 'ios' || visible.current()) {
     schedule();
   } else {
     visible.subscribe(schedule);

@@ -1,3 +1,8 @@
+/**
+ * React Native's `fetch` delivers its reply through `setTimeout`, and Android
+ * stops timers while the app is behind another, so a background check would
+ * never hear back. This covers what `callBackend` uses, with no timer.
+ */
 export async function fetchWithoutTimers(
   url: string,
   { method = 'GET', headers, body, signal }: RequestInit = {},

@@ -1,63 +1,55 @@
-import {
-  DocumentDirectoryPath,
-  exists,
-  mkdir,
-  moveFile,
-  readDir,
-  readFile,
-  unlink,
-  writeFile,
-} from '@dr.pogodin/react-native-fs';
+import type * as NativeFiles from '@dr.pogodin/react-native-fs';
 import type { FileStore } from '../types';
 
-// Not the caches folder, which the system purges. iOS moves this path with each update.
-const ROOT = `${DocumentDirectoryPath}/market`;
+export function createPhoneFiles(fs: typeof NativeFiles): FileStore {
+  // Not the caches folder, which the system purges. iOS moves this path with each update.
+  const root = `${fs.DocumentDirectoryPath}/market`;
+  const absolute = (path: string) => `${root}/${path}`;
 
-const absolute = (path: string) => `${ROOT}/${path}`;
-
-async function makeFolderFor(file: string): Promise<void> {
-  // Android's backups are off in the manifest.
-  await mkdir(ROOT, { NSURLIsExcludedFromBackupKey: true });
-  await mkdir(file.slice(0, file.lastIndexOf('/')));
-}
-
-/** Each platform reports a missing path with a different error, so ask rather than match it. */
-async function rethrowIfPresent(path: string, error: unknown): Promise<void> {
-  if (await exists(absolute(path))) {
-    throw error;
+  async function makeFolderFor(file: string) {
+    // Android's backups are off in the manifest.
+    await fs.mkdir(root, { NSURLIsExcludedFromBackupKey: true });
+    await fs.mkdir(file.slice(0, file.lastIndexOf('/')));
   }
+
+  /** Each platform reports a missing path with a different error, so ask rather than match it. */
+  async function rethrowIfPresent(path: string, error: unknown) {
+    if (await fs.exists(absolute(path))) {
+      throw error;
+    }
+  }
+
+  return {
+    read: path => fs.readFile(absolute(path)),
+
+    async write(path, text) {
+      await makeFolderFor(absolute(path));
+      await fs.writeFile(absolute(path), text);
+    },
+
+    async move(from, to) {
+      // iOS refuses this by itself; Android would overwrite.
+      if (await fs.exists(absolute(to))) {
+        throw new Error('The destination exists');
+      }
+      await makeFolderFor(absolute(to));
+      await fs.moveFile(absolute(from), absolute(to));
+    },
+
+    remove: path =>
+      fs.unlink(absolute(path)).catch(error => rethrowIfPresent(path, error)),
+
+    async list(folder) {
+      try {
+        return (await fs.readDir(absolute(folder))).map(entry => ({
+          name: entry.name,
+          isFolder: entry.isDirectory(),
+          bytes: entry.isDirectory() ? 0 : entry.size,
+        }));
+      } catch (error) {
+        await rethrowIfPresent(folder, error);
+        return [];
+      }
+    },
+  };
 }
-
-export const phoneFiles: FileStore = {
-  read: path => readFile(absolute(path)),
-
-  async write(path, text) {
-    await makeFolderFor(absolute(path));
-    await writeFile(absolute(path), text);
-  },
-
-  async move(from, to) {
-    // iOS refuses this by itself; Android would overwrite.
-    if (await exists(absolute(to))) {
-      throw new Error('The destination exists');
-    }
-    await makeFolderFor(absolute(to));
-    await moveFile(absolute(from), absolute(to));
-  },
-
-  remove: path =>
-    unlink(absolute(path)).catch(error => rethrowIfPresent(path, error)),
-
-  async list(folder) {
-    try {
-      return (await readDir(absolute(folder))).map(entry => ({
-        name: entry.name,
-        isFolder: entry.isDirectory(),
-        bytes: entry.isDirectory() ? 0 : entry.size,
-      }));
-    } catch (error) {
-      await rethrowIfPresent(folder, error);
-      return [];
-    }
-  },
-};

@@ -1,6 +1,8 @@
+import * as NativeFiles from '@dr.pogodin/react-native-fs';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import trimEnd from 'lodash/trimEnd';
 import { Platform } from 'react-native';
+import BackgroundFetch from 'react-native-background-fetch';
 import type { Services } from '../types';
 import { AndroidDateChooser } from './AndroidDateChooser';
 import { ArticleWebView } from './ArticleWebView';
@@ -8,7 +10,7 @@ import { createBackgroundChecks } from './backgroundChecks';
 import { createConnectivity } from './connectivity';
 import { createCrashReporter } from './crashReporter';
 import { fetchWithoutTimers } from './fetchWithoutTimers';
-import { phoneFiles } from './files';
+import { createPhoneFiles } from './files';
 import { IosDateChooser } from './IosDateChooser';
 import { createNotifier } from './notifier';
 import { keychainTokens } from './tokens';
@@ -27,14 +29,19 @@ export function createPhoneServices(settings: BuildSettings): Services {
   const online = createConnectivity(url, visible);
   return {
     backend: { url, fetch: fetchWithoutTimers },
-    files: phoneFiles,
+    files: createPhoneFiles(NativeFiles),
     keyValue,
     online,
     visible,
     clock: { now: Date.now },
     tokens: keychainTokens,
     notifier: createNotifier(keyValue),
-    background: createBackgroundChecks(visible, online, crashes),
+    background: createBackgroundChecks(BackgroundFetch, {
+      os: Platform.OS,
+      visible,
+      online,
+      crashes,
+    }),
     crashes,
     billing: null,
     ArticleView: ArticleWebView,

@@ -3,13 +3,13 @@ import notifee, {
   AuthorizationStatus,
   EventType,
   type Event,
-  type Notification,
 } from '@notifee/react-native';
 import escape from 'lodash/escape';
 import { nanoid } from 'nanoid/non-secure';
 import { Linking, Platform } from 'react-native';
 import { themes } from '../../theme';
 import type { KeyValueStore, NotificationPermission, Notifier } from '../types';
+import { createNotificationTaps } from './notificationTaps';
 
 const CHANNEL = {
   id: 'price-alerts',
@@ -24,45 +24,16 @@ const ANDROID_13 = 33;
 const asPlainText = (text: string) =>
   Platform.OS === 'android' ? escape(text) : text;
 
-/** Listens from launch, and keeps a tap that comes before the navigator does. */
-function listenForTaps(): Notifier['onTap'] {
-  const listeners = new Set<(symbol: string) => void>();
-  let waiting: Notification | undefined;
-  let lastDelivery: unknown;
-
-  function tapped(notification?: Notification) {
-    const { symbol, delivery } = notification?.data ?? {};
-    waiting = listeners.size === 0 ? notification : undefined;
-    // Android can report a launching tap twice: as an event, and as the initial notification.
-    if (!waiting && typeof symbol === 'string' && delivery !== lastDelivery) {
-      lastDelivery = delivery;
-      listeners.forEach(listener => listener(symbol));
-    }
-  }
-
+export function createNotifier(keyValue: KeyValueStore): Notifier {
+  const taps = createNotificationTaps();
   async function onEvent({ type, detail }: Event) {
     if (type === EventType.PRESS) {
-      tapped(detail.notification);
+      taps.report(detail.notification);
     }
   }
   notifee.onForegroundEvent(onEvent);
   notifee.onBackgroundEvent(onEvent);
 
-  return listener => {
-    listeners.add(listener);
-    tapped(waiting);
-    if (Platform.OS === 'android') {
-      notifee
-        .getInitialNotification()
-        .then(initial => tapped(initial?.notification));
-    }
-    return () => {
-      listeners.delete(listener);
-    };
-  };
-}
-
-export function createNotifier(keyValue: KeyValueStore): Notifier {
   async function getStatus(): Promise<NotificationPermission> {
     const { authorizationStatus } = await notifee.getNotificationSettings();
     if (authorizationStatus >= AuthorizationStatus.AUTHORIZED) {
@@ -110,6 +81,14 @@ export function createNotifier(keyValue: KeyValueStore): Notifier {
         ? notifee.openNotificationSettings()
         : Linking.openSettings(),
 
-    onTap: listenForTaps(),
+    onTap(listener) {
+      // iOS reports the launching tap as an event.
+      if (Platform.OS === 'android') {
+        notifee
+          .getInitialNotification()
+          .then(initial => taps.report(initial?.notification));
+      }
+      return taps.subscribe(listener);
+    },
   };
 }
