@@ -1,4 +1,5 @@
 import range from 'lodash/range';
+import { DAY_MS } from '../../src/contract/calendar';
 import { expect, test } from './support';
 
 const alert = (id, data = {}) => ({
@@ -67,7 +68,9 @@ test('a background check notifies, and the notification opens the chart', async 
   const shown = await phone.read('notifications');
   expect(shown).toHaveLength(1);
 
+  await phone.advanceClock(DAY_MS);
   await phone.set({ visible: true });
+  await expect(rows(page)).toContainText(/Triggered \d+ \w+ \d{4}, /);
   await page.evaluate(
     symbol => window.longwick.services.notifier.tap(symbol),
     shown[0].symbol,
@@ -118,7 +121,7 @@ test('a London price typed in pence is queried', async ({
   await expect(page.getByTestId('alert-symbol')).toContainText('£2.10');
   await price(page).fill('215.5');
   await phone.button('Save').tap();
-  await phone.button(/^Yes, pence/).tap();
+  await phone.button(/^215.5 pence/).tap();
   await expect(price(page)).toBeHidden();
 
   await phone.button('Back').tap();
@@ -146,6 +149,27 @@ test('a sixth active alert needs Premium, or another turned off', async ({
   await expect(phone.text('4 of 5 active')).toBeVisible();
   await sixth.tap();
   await expect(sixth).toBeChecked();
+});
+
+test('Premium bought at the limit makes room, up to a limit of its own', async ({
+  phone,
+  page,
+}) => {
+  await phone.open('/alerts');
+  await phone.seed([
+    ...range(99).map(n => alert(n, { value: 600 + n })),
+    ...[500, 501].map(value => alert(value, { value, state: 'disabled' })),
+  ]);
+  const toggles = page.getByRole('switch');
+  await expect(phone.text('99 active, limit 5')).toBeVisible();
+  await toggles.nth(0).tap();
+  await phone.button('Get Premium').tap();
+  await toggles.nth(0).tap();
+  await expect(phone.text('100 of 100 active')).toBeVisible();
+
+  await toggles.nth(1).tap();
+  await expect(phone.text('Alert limit reached')).toBeVisible();
+  await expect(phone.button('Get Premium')).toBeHidden();
 });
 
 test('a denied permission shows a banner until it is granted', async ({

@@ -3,7 +3,8 @@ import { useWatch } from 'react-hook-form';
 import {
   Button,
   ConfirmSheet,
-  FormPage,
+  Page,
+  ScrollBody,
   useLeaveGuard,
   useToast,
 } from '../../components';
@@ -12,14 +13,13 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/types';
 import { deleteAlert } from '../../store/alerts/edits';
 import type { AlertRule } from '../../store/alerts/rules';
-import {
-  selectQuote,
-  selectQuoteFetchedAt,
-} from '../../store/market/selectors';
+import { describeRule } from '../../store/alerts/wording';
+import { selectQuote } from '../../store/market/selectors';
 import { newId, selectRecord } from '../../store/records';
-import { ConnectionNotice } from '../shared/ConnectionNotice';
+import { selectSettings } from '../../store/settings';
+import { PenceSheet } from '../shared/PenceSheet';
+import { PricesNotice } from '../shared/PricesNotice';
 import { looksLikePence } from './alertForm';
-import { PenceSheet } from './components/PenceSheet';
 import { RuleFields } from './components/RuleFields';
 import { useAlertForm } from './useAlertForm';
 import { useArming } from './useArming';
@@ -39,11 +39,10 @@ export function AlertEntryScreen({
     route.params?.symbol,
   );
   const symbol = useWatch({ control, name: 'symbol' });
-  useFollowQuotes(symbol ? [symbol] : []);
+  const symbols = symbol ? [symbol] : [];
+  useFollowQuotes(symbols);
   const quote = useAppSelector(state => selectQuote(state, symbol));
-  const fetchedAt = useAppSelector(state =>
-    selectQuoteFetchedAt(state, symbol),
-  );
+  const { currencyDisplay } = useAppSelector(selectSettings);
   const guard = useLeaveGuard(formState.isDirty);
   const arming = useArming();
   const [deleting, setDeleting] = useState(false);
@@ -70,17 +69,30 @@ export function AlertEntryScreen({
           onPress={() => setDeleting(true)}
         />
       )}
-      <Button grow label="Save" onPress={submit} />
+      <Button
+        grow
+        label="Save"
+        busy={formState.isSubmitting}
+        onPress={submit}
+      />
     </>
   );
 
   return (
-    <FormPage title={editing ? 'Edit alert' : 'New alert'} footer={footer}>
-      <ConnectionNotice fetchedAt={fetchedAt} />
-      <RuleFields control={control} quote={quote} onSubmit={submit} />
+    <Page title={editing ? 'Edit alert' : 'New alert'} footer={footer}>
+      <PricesNotice symbols={symbols} />
+      <ScrollBody>
+        <RuleFields control={control} quote={quote} onSubmit={submit} />
+      </ScrollBody>
       <PenceSheet
-        rule={doubted}
-        onChoose={save}
+        question={
+          doubted && {
+            typed: doubted.value,
+            describe: value =>
+              describeRule({ ...doubted, value }, 'GBP', currencyDisplay),
+            onChoose: value => save({ ...doubted, value }),
+          }
+        }
         onClose={() => setDoubted(null)}
       />
       <ConfirmSheet
@@ -97,6 +109,6 @@ export function AlertEntryScreen({
       />
       {arming.prompt}
       {guard.prompt}
-    </FormPage>
+    </Page>
   );
 }

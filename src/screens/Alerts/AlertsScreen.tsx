@@ -12,12 +12,11 @@ import { useFollowQuotes } from '../../hooks/useQuote';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectAlerts } from '../../store/alerts/selectors';
 import { refreshQuotes } from '../../store/market/refreshQuotes';
-import { selectQuotesFetchedAt } from '../../store/market/selectors';
 import {
   selectActiveAlertCount,
   selectLimits,
 } from '../../store/premium/selectors';
-import { ConnectionNotice } from '../shared/ConnectionNotice';
+import { PricesNotice } from '../shared/PricesNotice';
 import { AlertRow } from './components/AlertRow';
 import { PermissionNotice } from './components/PermissionNotice';
 import { describeUsage } from './helpers';
@@ -31,10 +30,10 @@ export function AlertsScreen() {
   const alerts = useAppSelector(selectAlerts);
   const active = useAppSelector(selectActiveAlertCount);
   const limits = useAppSelector(selectLimits);
-  const fetchedAt = useAppSelector(selectQuotesFetchedAt);
   const { arm, permission, prompt } = useArming();
   const refreshControl = usePullToRefresh(() => dispatch(refreshQuotes()));
-  useFollowQuotes(alerts.map(alert => alert.symbol));
+  const symbols = alerts.map(alert => alert.symbol);
+  useFollowQuotes(symbols);
 
   const create = {
     label: 'New alert',
@@ -53,7 +52,7 @@ export function AlertsScreen() {
         />
       ) : (
         <View style={styles.fill}>
-          <ConnectionNotice fetchedAt={fetchedAt} />
+          <PricesNotice symbols={symbols} />
           <FlatList
             data={alerts}
             renderItem={({ item }) => <AlertRow alert={item} arm={arm} />}

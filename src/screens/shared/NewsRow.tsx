@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { AppText, Card, Touchable, useStyles } from '../../components';
 import type { NewsItem } from '../../contract/market';
-import { useServices } from '../../services/ServicesContext';
+import { useTimeText } from '../../hooks/useTimeText';
 import { formatInstant } from '../../utils/formatDate';
 import { newsRowStyles } from './styles/NewsRow.styles';
 
@@ -12,7 +12,7 @@ const SUMMARY_LINES = 3;
 /** One headline's card, which opens the article. */
 export function NewsRow({ item }: { item: NewsItem }) {
   const navigation = useNavigation();
-  const { clock } = useServices();
+  const published = useTimeText(now => formatInstant(item.publishedAt, now));
   const styles = useStyles(newsRowStyles);
   const { url, source } = item;
   return (
@@ -52,7 +52,7 @@ export function NewsRow({ item }: { item: NewsItem }) {
             {source}
           </AppText>
           <AppText variant="caption" color="secondaryText">
-            {formatInstant(item.publishedAt, clock.now())}
+            {published}
           </AppText>
         </View>
       </Touchable>

@@ -9,7 +9,7 @@ import {
   useStyles,
 } from '../../../components';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { useServices } from '../../../services/ServicesContext';
+import { useTimeText } from '../../../hooks/useTimeText';
 import { disarmAlert } from '../../../store/alerts/edits';
 import { describeRule } from '../../../store/alerts/wording';
 import { selectQuote } from '../../../store/market/selectors';
@@ -26,12 +26,12 @@ interface Props extends Pick<Arming, 'arm'> {
 
 export const AlertRow = memo(({ alert, arm }: Props) => {
   const navigation = useNavigation();
-  const { clock } = useServices();
   const styles = useStyles(alertRowStyles);
   const dispatch = useAppDispatch();
   const { id, symbol } = alert;
   const quote = useAppSelector(state => selectQuote(state, symbol));
   const { currencyDisplay } = useAppSelector(selectSettings);
+  const stateText = useTimeText(now => describeState(alert, now));
   const rule = describeRule(alert, quote?.currency, currencyDisplay);
 
   return (
@@ -50,7 +50,7 @@ export const AlertRow = memo(({ alert, arm }: Props) => {
               weight="medium"
               color={STATE_COLORS[alert.state]}
             >
-              {describeState(alert, clock.now())}
+              {stateText}
             </AppText>
           </View>
         </View>

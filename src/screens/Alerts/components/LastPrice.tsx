@@ -11,7 +11,8 @@ export function LastPrice({ quote }: { quote: Quote | undefined }) {
     <AppText variant="small" color="secondaryText">
       {quote ? (
         <>
-          Last {describeLastPrice(quote, currencyDisplay)}{' '}
+          Last {describeLastPrice(quote, currencyDisplay)}
+          {' · '}
           <ChangeFigure variant="small">
             {formatPercent(quote.changePct)}
           </ChangeFigure>

@@ -1,13 +1,16 @@
 import { useController, useWatch, type Control } from 'react-hook-form';
+import { View } from 'react-native';
 import {
   Field,
   FormTextField,
   Segments,
+  useStyles,
   type Segment,
 } from '../../../components';
 import type { Quote } from '../../../contract/market';
 import type { AlertCondition, AlertRule } from '../../../store/alerts/rules';
 import { explain, type AlertFormValues } from '../alertForm';
+import { alertsStyles } from '../styles/Alerts.styles';
 import { SymbolChoice } from './SymbolChoice';
 
 const CONDITIONS: Segment<AlertCondition>[] = [
@@ -23,6 +26,7 @@ interface Props {
 }
 
 export function RuleFields({ control, quote, onSubmit }: Props) {
+  const styles = useStyles(alertsStyles);
   const symbol = useController({ control, name: 'symbol' });
   // What the value may be depends on the condition.
   const { field: condition } = useController({
@@ -34,7 +38,7 @@ export function RuleFields({ control, quote, onSubmit }: Props) {
   const percent = condition.value === 'pctChange';
 
   return (
-    <>
+    <View style={styles.fields}>
       <SymbolChoice
         symbol={symbol.field.value}
         quote={quote}
@@ -61,6 +65,6 @@ export function RuleFields({ control, quote, onSubmit }: Props) {
         returnKeyType="done"
         onSubmitEditing={() => onSubmit()}
       />
-    </>
+    </View>
   );
 }

@@ -11,6 +11,7 @@ export const alertsStyles = ({ space }: Theme) =>
       paddingBottom: ADD_BUTTON_CLEARANCE,
       gap: space.sm,
     },
+    fields: { gap: space.md },
     symbol: {
       flexDirection: 'row',
       alignItems: 'center',
