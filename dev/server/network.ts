@@ -28,7 +28,7 @@ const FAULTS = {
   hang: () => {},
 } satisfies Record<string, (response: Response) => void>;
 
-export type NetworkFault = keyof typeof FAULTS;
+type NetworkFault = keyof typeof FAULTS;
 
 const conditionsSchema = z.object({
   latencyMs: z.number().min(0).max(120_000),

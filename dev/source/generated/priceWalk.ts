@@ -6,7 +6,7 @@ import { seededRandom } from './seededRandom';
 /** Values at points in time, which is in years: 2020.5 is the middle of 2020. */
 export type Course = [year: number, value: number][];
 
-export interface Walk {
+interface Walk {
   seed: string;
   market: Market | null;
   /** The prices that the walk is drawn towards. It starts at the first. */

@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 const MODULUS = 2 ** 31 - 1;
 const MULTIPLIER = 48_271;
 
-export interface SeededRandom {
+interface SeededRandom {
   /** Between 0 and 1, and never either. */
   uniform(): number;
   normal(): number;
