@@ -38,7 +38,7 @@ function withFaults(phone, fails) {
 }
 
 /** A first fetch, an older page, a new bar, a second compression, a split and a quote. */
-async function useTheApp(phone, market) {
+async function browse(phone, market) {
   const app = launch(phone);
   for (const [compression, total, change] of [
     ['D', 50, () => {}],
@@ -96,12 +96,12 @@ test.each([
   async (_, failsAt) => {
     const clean = setUpSmall();
     const counted = withFaults(clean.phone, () => false);
-    await useTheApp(counted, clean.market);
+    await browse(counted, clean.market);
     expect(counted.operations()).toBeGreaterThan(50);
 
     for (let at = 0; at < counted.operations(); at++) {
       const { market, phone } = setUpSmall();
-      await useTheApp(withFaults(phone, failsAt(at)), market);
+      await browse(withFaults(phone, failsAt(at)), market);
       await expectRecovery(phone, market);
     }
   },
@@ -137,7 +137,7 @@ test.each([
   ['removed', () => undefined],
 ])('each file in turn, %s, is a miss', async (_, damage) => {
   const { market, phone } = setUpSmall();
-  await useTheApp(phone, market);
+  await browse(phone, market);
   expect(phone.files.contents.size).toBeGreaterThan(3);
 
   for (const [path, text] of phone.files.contents) {
