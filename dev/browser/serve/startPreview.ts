@@ -39,7 +39,9 @@ export async function startPreview({
       // A symbol such as BARC.L looks like a file name.
       historyApiFallback: { disableDotRule: true },
       client: {
-        logging: 'warn',
+        // The page's own host, whether that is localhost or 127.0.0.1.
+        webSocketURL: 'auto://0.0.0.0:0/ws',
+        logging: 'none',
         overlay: { errors: true, warnings: false, runtimeErrors: false },
       },
       setupMiddlewares: middlewares => [
