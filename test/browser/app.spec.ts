@@ -1,0 +1,75 @@
+import { expect, pointIn, test } from './support';
+import { listRecords } from './watchList';
+
+test('a link opens a chart above the tabs, and nothing that it should not', async ({
+  phone,
+  page,
+}) => {
+  await phone.open('/chart/eur%2Fusd');
+  await expect(page.getByRole('heading', { name: 'EUR/USD' })).toBeVisible();
+  await phone.button('Back').tap();
+  await expect(page.getByRole('tab')).toHaveCount(5);
+
+  await phone.open('/chart/not%20a%20symbol?symbol=a&symbol=b');
+  await expect(phone.text('This link has no symbol')).toBeVisible();
+
+  await phone.open('/Article?url=/icon.svg&source=Elsewhere');
+  await expect(phone.text('Create your first list')).toBeVisible();
+});
+
+test('a failed write and a failed read each offer Retry, and lose nothing', async ({
+  phone,
+  page,
+}) => {
+  await page.addInitScript(() => {
+    const { transaction } = IDBDatabase.prototype;
+    IDBDatabase.prototype.transaction = function (...args) {
+      if (sessionStorage.diskBroken === 'true') {
+        throw new Error('The disk failed');
+      }
+      return transaction.apply(this, args);
+    };
+  });
+  const breakDisk = (broken: boolean) =>
+    page.evaluate(
+      value => sessionStorage.setItem('diskBroken', value),
+      String(broken),
+    );
+  await phone.open();
+  await phone.seed(listRecords('Tech', ['AAPL']));
+
+  await breakDisk(true);
+  await phone.button('Sort').tap();
+  await page.getByRole('radio', { name: /^Symbol/ }).tap();
+  await expect(phone.text(/^Not saved/)).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  const retry = await pointIn(phone.button('Retry'));
+  await breakDisk(false);
+  await phone.touch.tap(retry);
+  await expect(phone.text(/^Not saved/)).toHaveCount(0);
+
+  await breakDisk(true);
+  await phone.restart();
+  await expect(phone.text('Longwick could not start')).toBeVisible();
+  await breakDisk(false);
+  await phone.button('Retry').tap();
+  await expect(phone.text('1 symbol · by symbol')).toBeVisible();
+});
+
+test('a crash is reported and stays within its screen', async ({
+  phone,
+  page,
+  consoleErrors,
+}) => {
+  await phone.open();
+  const [list] = listRecords('Tech');
+  await phone.seed([{ ...list, data: { name: { not: 'text' }, position: 1 } }]);
+  await expect(phone.text('Something went wrong')).toBeVisible();
+  await expect(page.getByRole('tab')).toHaveCount(5);
+
+  await phone.seed([list]);
+  await phone.button('Retry').tap();
+  await expect(phone.button('List: Tech')).toBeVisible();
+  // One comes from React, and one from the preview's crash reporter.
+  expect(consoleErrors.splice(0)).toHaveLength(2);
+});
