@@ -31,9 +31,10 @@ export function SyncRow() {
 
   const pausedBy = session === 'expired' ? 'Your session has ended.' : problem;
   const progress = running || unsent > 0 ? SYNCING : SYNCED;
+  // Only a pause adds lines, so that changing a setting does not shift the rows under the finger.
   const lines = [
     pausedBy,
-    unsent > 0 && `${countChanges(unsent)} waiting`,
+    pausedBy && unsent > 0 && `${countChanges(unsent)} waiting`,
     lastSyncAt === null
       ? 'Not synced yet'
       : `Last sync ${formatInstant(lastSyncAt, clock.now())}`,
