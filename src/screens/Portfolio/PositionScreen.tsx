@@ -15,9 +15,9 @@ import type { ScreenProps } from '../../navigation/types';
 import { refreshQuotes } from '../../store/market/refreshQuotes';
 import { holdingOf, selectLedger } from '../../store/portfolio';
 import type { Transaction } from '../../types';
+import { PricesNotice } from '../shared/PricesNotice';
 import { HoldingCards } from './components/HoldingCards';
 import { LedgerRow } from './components/LedgerRow';
-import { PricesNotice } from './components/PricesNotice';
 import { RemovalSheets } from './components/RemovalSheets';
 import { portfolioStyles } from './styles/Portfolio.styles';
 

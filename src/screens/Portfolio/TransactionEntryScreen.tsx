@@ -13,9 +13,9 @@ import type { ScreenProps } from '../../navigation/types';
 import { selectCurrentPortfolio } from '../../store/portfolio';
 import { selectRecord } from '../../store/records';
 import type { Transaction } from '../../types';
+import { PenceSheet } from '../shared/PenceSheet';
 import { EntryFields } from './components/form/EntryFields';
 import { Outcome } from './components/form/Outcome';
-import { PenceSheet } from './components/form/PenceSheet';
 import { PortfolioField } from './components/form/PortfolioField';
 import { RemovalSheets } from './components/RemovalSheets';
 import { useEntryForm } from './form/useEntryForm';
@@ -80,11 +80,7 @@ export function TransactionEntryScreen({
         <EntryFields form={form} context={context} target={target} />
       </ScrollBody>
 
-      <PenceSheet
-        doubt={entry.doubt}
-        onClose={entry.dropDoubt}
-        onSettle={entry.settleDoubt}
-      />
+      <PenceSheet question={entry.question} onClose={entry.dropQuestion} />
       <RemovalSheets
         doomed={doomed}
         onClose={() => setDoomed(null)}

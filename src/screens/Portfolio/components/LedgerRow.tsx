@@ -26,7 +26,7 @@ function describe(transaction: Transaction, money: Money) {
       : `${formatQuantity(quantity)} @ ${money.entered(price)}`;
   return {
     amount: money.signed(cashFlow(transaction)),
-    detail: fee ? `${gross} · fee ${money.entered(fee)}` : gross,
+    detail: fee ? `${gross} · fee\u00a0${money.entered(fee)}` : gross,
   };
 }
 

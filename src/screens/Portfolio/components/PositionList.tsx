@@ -12,9 +12,9 @@ import {
   type RowGroup,
 } from '../../../store/portfolio';
 import type { Portfolio } from '../../../types';
+import { PricesNotice } from '../../shared/PricesNotice';
 import { useValuationQuotes } from '../useValuationQuotes';
 import { ClosedRows, OpenRows } from './PositionRows';
-import { PricesNotice } from './PricesNotice';
 import { SummaryCard } from './SummaryCard';
 
 const keyOf = (group: RowGroup) => group.key;

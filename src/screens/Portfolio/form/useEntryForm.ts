@@ -8,7 +8,9 @@ import { useServices } from '../../../services/ServicesContext';
 import { recordTransaction } from '../../../store/portfolio';
 import { localDate } from '../../../utils/formatDate';
 import { toDecimalText } from '../../../utils/parseDecimal';
+import type { PenceQuestion } from '../../shared/PenceSheet';
 import { explain, explainKnockOn } from '../explain';
+import { useMoney } from '../useMoney';
 import {
   blankValues,
   entrySchema,
@@ -34,10 +36,8 @@ export interface FieldsProps {
 
 interface EntryForm extends FieldsProps {
   submit(): void;
-  doubt: PenceDoubt | null;
-  dropDoubt(): void;
-  /** Saves with this figure, in pounds, in place of the doubted one. */
-  settleDoubt(field: PenceDoubt['field'], pounds: number): void;
+  question: PenceQuestion | null;
+  dropQuestion(): void;
   leave(): void;
   leavePrompt: ReactNode;
 }
@@ -62,7 +62,8 @@ export function useEntryForm(target: Target): EntryForm {
   const context = useEntryContext(target, date, chosenCurrency);
   const { currency } = context.place;
   const { prompt, leave } = useLeaveGuard(form.formState.isDirty);
-  const [doubt, setDoubt] = useState<PenceDoubt | null>(null);
+  const money = useMoney(currency);
+  const [question, setQuestion] = useState<PenceQuestion | null>(null);
   // The form still takes taps while it slides away.
   const saved = useRef(false);
 
@@ -101,26 +102,33 @@ export function useEntryForm(target: Target): EntryForm {
     leave();
   }
 
+  function askAboutPence({ field, typed }: PenceDoubt) {
+    setQuestion({
+      typed,
+      describe: pounds => `Save at ${money.entered(pounds)} a share`,
+      onChoose(pounds) {
+        form.setValue(field, toDecimalText(pounds), { shouldDirty: true });
+        form.handleSubmit(save)();
+      },
+    });
+  }
+
   const submit = form.handleSubmit(entry => {
     if (!currency) {
       return setError('root', {
         message: 'Choose the currency that you paid in.',
       });
     }
-    const found = entry.price !== edited?.price && findPence(entry, context);
-    return found ? setDoubt(found) : save(entry);
+    const doubt = entry.price !== edited?.price && findPence(entry, context);
+    return doubt ? askAboutPence(doubt) : save(entry);
   });
 
   return {
     form,
     context,
     submit,
-    doubt,
-    dropDoubt: () => setDoubt(null),
-    settleDoubt(field, pounds) {
-      form.setValue(field, toDecimalText(pounds), { shouldDirty: true });
-      form.handleSubmit(save)();
-    },
+    question,
+    dropQuestion: () => setQuestion(null),
     leave,
     leavePrompt: prompt,
   };
