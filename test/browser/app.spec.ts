@@ -73,3 +73,25 @@ test('a crash is reported and stays within its screen', async ({
   // One comes from React, and one from the preview's crash reporter.
   expect(consoleErrors.splice(0)).toHaveLength(2);
 });
+
+test('a sheet closes by a swipe, and rises again if reopened while it leaves', async ({
+  phone,
+  page,
+}) => {
+  await phone.open();
+  await phone.seed(listRecords('Tech'));
+  await phone.button('Sort').tap();
+  const leaving = await page.getByTestId('sheet').elementHandle();
+  await phone.button('Close').evaluate(async (close: HTMLElement) => {
+    close.click();
+    await new Promise(requestAnimationFrame);
+    document.querySelector<HTMLElement>('[aria-label="Sort"]').click();
+  });
+  await leaving.waitForElementState('hidden');
+
+  const title = phone.text('Sort by');
+  await expect(title).toBeInViewport();
+  const top = await pointIn(title);
+  await phone.touch.drag(top, { ...top, y: top.y + 150 });
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});

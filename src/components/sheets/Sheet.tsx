@@ -67,14 +67,15 @@ export function Sheet({
   const styles = useStyles(sheetStyles);
   // A link or a notification can cover its screen at any time.
   const focused = useIsFocused();
-  const { phase, release } = useTurn(open && focused);
-  if (phase === 'away') {
+  const turn = useTurn(open && focused);
+  if (!turn) {
     return null;
   }
   return (
     <SheetSurface
-      leaving={phase === 'leaving'}
-      onGone={release}
+      key={turn.key}
+      leaving={turn.leaving}
+      onGone={turn.end}
       onDismiss={deliberate =>
         unsaved && !deliberate ? Keyboard.dismiss() : onClose()
       }

@@ -1,5 +1,4 @@
-import once from 'lodash/once';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 import { RISE, SCRIM_OPACITY, sheetStyles } from '../styles/Sheet.styles';
@@ -24,7 +23,6 @@ export function SheetSurface({ leaving, onDismiss, onGone, children }: Props) {
   const { colors } = useTheme();
   const styles = useStyles(sheetStyles);
   const sheet = useRef<ActionSheetRef>(null);
-  const [reportGone] = useState(() => once(onGone));
 
   // Its owner has usually cleared what it showed by now, so it leaves with the content that it last had.
   const content = useRef(children);
@@ -36,10 +34,7 @@ export function SheetSurface({ leaving, onDismiss, onGone, children }: Props) {
     // The library only makes room for a keyboard that opens after it does.
     Keyboard.dismiss();
     sheet.current?.show();
-    return () => {
-      reportGone();
-    };
-  }, [reportGone]);
+  }, []);
 
   useEffect(() => {
     if (leaving) {
@@ -62,7 +57,7 @@ export function SheetSurface({ leaving, onDismiss, onGone, children }: Props) {
       disableElevation
       openAnimationConfig={RISE}
       onRequestClose={requestClose}
-      onClose={reportGone}
+      onClose={onGone}
       overlayColor={colors.scrim}
       defaultOverlayOpacity={SCRIM_OPACITY}
       backdropProps={{ accessible: false, tabIndex: -1 }}

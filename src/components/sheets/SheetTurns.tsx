@@ -1,5 +1,8 @@
+import isMatch from 'lodash/isMatch';
+import uniqueId from 'lodash/uniqueId';
 import without from 'lodash/without';
 import {
+  useCallback,
   useEffect,
   useId,
   useMemo,
@@ -13,13 +16,19 @@ import { createRequiredContext } from '../../utils/createRequiredContext';
 /** Lets iOS finish dismissing one modal before it is asked to present the next. */
 const HANDOVER_MS = 50;
 
+/** One appearance of a sheet. If it is opened again while it leaves, that is another. */
+interface Showing {
+  sheet: string;
+  key: string;
+}
+
 interface Turns {
   /** The sheet that was opened last. */
   wanted: string | undefined;
-  /** The sheet that is on screen, which may be sliding away. */
-  shown: string | undefined;
+  /** What is on screen, which may be sliding away. */
+  shown: Showing | null;
   setOpened: Dispatch<SetStateAction<string[]>>;
-  release(): void;
+  release(gone: Partial<Showing>): void;
 }
 
 const [TurnsProvider, useTurns] = createRequiredContext<Turns>('SheetTurns');
@@ -30,42 +39,51 @@ const [TurnsProvider, useTurns] = createRequiredContext<Turns>('SheetTurns');
  */
 export function SheetTurns({ children }: { children: ReactNode }) {
   const [opened, setOpened] = useState<string[]>([]);
-  const [shown, setShown] = useState<string>();
+  const [shown, setShown] = useState<Showing | null>(null);
   const wanted = opened.at(-1);
   if (wanted && !shown) {
-    setShown(wanted);
+    setShown({ sheet: wanted, key: uniqueId() });
   }
+  const release = useCallback((gone: Partial<Showing>) => {
+    setTimeout(
+      () => setShown(now => (now && isMatch(now, gone) ? null : now)),
+      HANDOVER_MS,
+    );
+  }, []);
   const turns = useMemo(
-    () => ({
-      wanted,
-      shown,
-      setOpened,
-      release: () => setTimeout(() => setShown(undefined), HANDOVER_MS),
-    }),
-    [wanted, shown],
+    () => ({ wanted, shown, setOpened, release }),
+    [wanted, shown, release],
   );
   return <TurnsProvider value={turns}>{children}</TurnsProvider>;
 }
 
-export interface Turn {
-  phase: 'away' | 'up' | 'leaving';
-  /** Hands the screen on. Call it once for each turn, when the sheet has gone. */
-  release(): void;
+interface Turn {
+  key: string;
+  leaving: boolean;
+  /** Hands the screen on, once the sheet has gone. */
+  end(): void;
 }
 
-export function useTurn(open: boolean): Turn {
-  const id = useId();
+/** This sheet's turn on screen, or null while it has none. */
+export function useTurn(open: boolean): Turn | null {
+  const sheet = useId();
   const { wanted, shown, setOpened, release } = useTurns();
 
   useEffect(() => {
     if (open) {
-      setOpened(ids => [...ids, id]);
-      return () => setOpened(ids => without(ids, id));
+      setOpened(sheets => [...sheets, sheet]);
+      return () => setOpened(sheets => without(sheets, sheet));
     }
-  }, [open, id, setOpened]);
+  }, [open, sheet, setOpened]);
 
-  if (shown !== id) {
-    return { phase: 'away', release };
+  useEffect(() => () => release({ sheet }), [release, sheet]);
+
+  if (shown?.sheet !== sheet) {
+    return null;
   }
-  return { phase: open && wanted === id ? 'up' : 'leaving', release };
+  return {
+    key: shown.key,
+    leaving: !open || wanted !== sheet,
+    end: () => release(shown),
+  };
 }
