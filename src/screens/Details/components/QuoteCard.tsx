@@ -9,7 +9,7 @@ import {
 import type { Quote } from '../../../contract/market';
 import { useBarHistory } from '../../../hooks/useBarHistory';
 import { useAppSelector } from '../../../hooks/useStore';
-import { useServices } from '../../../services/ServicesContext';
+import { useTimeText } from '../../../hooks/useTimeText';
 import { selectSettings } from '../../../store/settings';
 import { formatInstant } from '../../../utils/formatDate';
 import { changeText, priceText } from '../../shared/quoteText';
@@ -39,7 +39,7 @@ function FiguresWithBars({ quote }: { quote: Quote }) {
 }
 
 export function QuoteCard({ quote }: { quote: Quote }) {
-  const { clock } = useServices();
+  const quotedAt = useTimeText(now => formatInstant(quote.quotedAt, now));
   const styles = useStyles(detailsStyles);
   const { currencyDisplay } = useAppSelector(selectSettings);
   return (
@@ -50,7 +50,7 @@ export function QuoteCard({ quote }: { quote: Quote }) {
             Last price
           </AppText>
           <AppText variant="caption" color="secondaryText">
-            {`As of ${formatInstant(quote.quotedAt, clock.now())}`}
+            {`As of ${quotedAt}`}
           </AppText>
         </View>
         <AppText variant="display">{priceText(quote, currencyDisplay)}</AppText>

@@ -12,22 +12,16 @@ import {
 } from '../../../components';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { deviceChanged } from '../../../store/deviceSlice';
-import { selectQuotesFetchedAt } from '../../../store/market/selectors';
 import { selectCanAddSymbol } from '../../../store/premium/selectors';
 import { selectItems, selectWatchSort } from '../../../store/watch';
 import type { WatchList } from '../../../types';
 import { AdSlot } from '../../shared/AdSlot';
-import { ConnectionNotice } from '../../shared/ConnectionNotice';
 import { usePremiumPrompt } from '../../shared/PremiumPrompt';
+import { PricesNotice } from '../../shared/PricesNotice';
 import { listSummary, SORTS } from '../helpers';
 import { watchStyles } from '../styles/Watch.styles';
 import { ListPicker } from './ListPicker';
 import { QuoteList } from './QuoteList';
-
-/** Apart from the page, since the time changes with every refresh. */
-function QuotesNotice() {
-  return <ConnectionNotice fetchedAt={useAppSelector(selectQuotesFetchedAt)} />;
-}
 
 interface Props {
   list: WatchList;
@@ -38,7 +32,7 @@ export function ListPage({ list, newList }: Props) {
   const styles = useStyles(watchStyles);
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const count = useAppSelector(state => selectItems(state, list.id).length);
+  const items = useAppSelector(state => selectItems(state, list.id));
   const hasRoom = useAppSelector(state => selectCanAddSymbol(state, list.id));
   const sort = useAppSelector(selectWatchSort);
   const premium = usePremiumPrompt();
@@ -56,7 +50,7 @@ export function ListPage({ list, newList }: Props) {
   return (
     <Page
       title={list.name}
-      subtitle={listSummary(count, sort)}
+      subtitle={listSummary(items.length, sort)}
       picker={{ label: 'List', onPress: () => setSheet('lists') }}
       actions={
         <IconButton
@@ -67,9 +61,9 @@ export function ListPage({ list, newList }: Props) {
         />
       }
     >
-      <QuotesNotice />
+      <PricesNotice symbols={items.map(item => item.symbol)} />
       <View style={styles.fill}>
-        {count > 0 ? (
+        {items.length > 0 ? (
           <QuoteList key={list.id} listId={list.id} />
         ) : (
           <EmptyView
