@@ -1,16 +1,18 @@
 import {
+  BlendMode,
   ClipOp,
   PaintStyle,
   Skia,
   StrokeCap,
   TileMode,
+  VertexMode,
   type SkPicture,
 } from '@shopify/react-native-skia';
 import once from 'lodash/once';
 import { makeMutable, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import { disposeEngine, wake } from './engine/loop';
-import { recordPicture, SURFACES } from './engine/pictures';
+import { SURFACES } from './engine/pictures';
 import {
   createEngine,
   isStaged,
@@ -19,9 +21,18 @@ import {
   type StagedEngine,
   type Surface,
 } from './engine/state';
+import { recordPicture } from './paint/recording';
 import type { Graphics } from './paint/studio';
 
-const graphics: Graphics = { Skia, ClipOp, PaintStyle, StrokeCap, TileMode };
+const graphics: Graphics = {
+  Skia,
+  ClipOp,
+  PaintStyle,
+  StrokeCap,
+  TileMode,
+  BlendMode,
+  VertexMode,
+};
 const blankPicture = once(() => recordPicture(graphics, () => {}));
 
 type Run<Target> = <Args extends unknown[]>(

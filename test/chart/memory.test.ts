@@ -24,7 +24,7 @@ function watchObjects(graphics) {
     };
   }
   const { Skia } = graphics;
-  ['Paint', 'Font', 'Matrix', 'PictureRecorder'].forEach(name =>
+  ['Paint', 'Font', 'Matrix', 'PictureRecorder', 'MakeVertices'].forEach(name =>
     watch(Skia, name),
   );
   ['Make', 'MakeFromPath'].forEach(name => watch(Skia.PathBuilder, name));

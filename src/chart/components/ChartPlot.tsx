@@ -66,7 +66,7 @@ export function ChartPlot({ chart }: { chart: Chart }) {
               plotWidth={scene.layout.plot.width}
               onRetry={options.onRetryHistory}
             />
-            <ViewButtons link={link} rest={rest} />
+            {!options.armed && <ViewButtons link={link} rest={rest} />}
           </View>
         </>
       )}

@@ -1,14 +1,15 @@
 import type { StagedEngine } from '../engine/state';
 import type { Point } from '../gestures/grip';
 import type { Tag } from '../paint/axes';
+import { tint } from '../paint/colors';
 import type { Frame } from '../paint/frame';
-import { paintOf, tint } from '../paint/studio';
+import { paintOf } from '../paint/studio';
 import { paintPlate, writeWithin } from '../paint/text';
 import { priceLabel } from '../scales/labels';
 import { LABEL_PADDING, shapeOf, type Shape } from './shapes';
 
 const SHADE_OPACITY = 0.1;
-const LABEL_GROUND_OPACITY = 0.75;
+const LABEL_GROUND_OPACITY = 0.9;
 const HANDLE = { halo: 16, ring: 6.5, core: 4.5, haloOpacity: 0.16 };
 
 function paintShape(

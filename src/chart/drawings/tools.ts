@@ -90,7 +90,7 @@ export const TOOLS = {
         shades: [{ from: levels[2].from, to: levels[4].to }],
         labels: inView
           ? levels.map(level => ({
-              x: Math.max(0, left),
+              x: Math.max(0, left + LABEL_LIFT),
               y: level.from.y - LABEL_LIFT,
               text: level.text,
               align: 0,

@@ -41,43 +41,45 @@ function runFrame(engine: StagedEngine, ms: number): boolean {
     engine.crosshair = null;
   }
   const waiting = watchStillness(engine);
-  let easing = fitScale(stage.volume, view, ms);
-  stage.panes.forEach(pane => {
-    easing = fitScale(pane, view, ms) || easing;
-  });
-
-  publishPictures(engine);
-  askForBars(engine);
+  if (engine.changed) {
+    const easing = [stage.volume, ...stage.panes].filter(pane =>
+      fitScale(pane, view, ms),
+    );
+    engine.changed = engine.motion !== null || easing.length > 0;
+    publishPictures(engine);
+    askForBars(engine);
+  }
   const moving = engine.motion !== null || engine.host.now() < engine.busyUntil;
   if (!moving && !engine.touch && !engine.scrub) {
     reportRest(engine);
   }
-  return moving || easing || waiting;
+  return moving || waiting || engine.changed;
 }
 
 /** Asks for a frame. However many changes come first, they are painted once, and an idle chart paints nothing. */
 export function wake(engine: Engine, when: 'soon' | 'nextFrame'): void {
   'worklet';
+  if (engine.changed) {
+    return;
+  }
+  engine.changed = true;
+  const loop = ++engine.loop;
   const tick = (): void => {
+    if (loop !== engine.loop) {
+      return;
+    }
     const now = engine.host.now();
     const ms =
       engine.lastFrameAt === null ? USUAL_FRAME_MS : now - engine.lastFrameAt;
-    engine.frameAsked = false;
-    engine.lastFrameAt = null;
     if (!isStaged(engine)) {
-      if (engine.stage) {
-        publishBlanks(engine);
-      }
+      engine.changed = false;
+      publishBlanks(engine);
     } else if (runFrame(engine, ms)) {
-      engine.frameAsked = true;
-      engine.lastFrameAt = now;
       engine.host.nextFrame(tick);
     }
+    engine.lastFrameAt = engine.changed ? now : null;
   };
-  if (!engine.frameAsked) {
-    engine.frameAsked = true;
-    engine.host[when](tick);
-  }
+  engine.host[when](tick);
 }
 
 /** Frees every Skia object. A frame that is still due finds nothing to do. */
@@ -89,6 +91,7 @@ export function disposeEngine(engine: Engine): void {
   }
   engine.stage = null;
   engine.showing = false;
+  engine.loop++;
   SURFACES.forEach(surface =>
     engine.pictures[surface].splice(0).forEach(picture => picture.dispose()),
   );

@@ -1,8 +1,8 @@
-import type { SkCanvas, SkPicture } from '@shopify/react-native-skia';
+import type { SkCanvas } from '@shopify/react-native-skia';
 import { paintOverview } from '../paint/paintOverview';
 import { paintPlot } from '../paint/paintPlot';
 import { paintReadout } from '../paint/paintReadout';
-import type { Graphics } from '../paint/studio';
+import { recordPicture } from '../paint/recording';
 import { windowOn } from '../view/overview';
 import {
   barInFocus,
@@ -15,18 +15,6 @@ import {
 const PICTURES_KEPT = 2;
 
 export const SURFACES: Surface[] = ['plot', 'readout', 'overview'];
-
-export function recordPicture(
-  graphics: Graphics,
-  paint: (canvas: SkCanvas) => void,
-): SkPicture {
-  'worklet';
-  const recorder = graphics.Skia.PictureRecorder();
-  paint(recorder.beginRecording());
-  const picture = recorder.finishRecordingAsPicture();
-  recorder.dispose();
-  return picture;
-}
 
 function publish(
   engine: Engine,

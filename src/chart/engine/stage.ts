@@ -5,9 +5,9 @@ import {
   volumeLayers,
   type Layer,
 } from '../paint/layers';
-import { legendHeight, setLegend } from '../paint/legend';
+import { recordLegend } from '../paint/legend';
 import type { Studio } from '../paint/studio';
-import { keepTiles } from '../paint/tiles';
+import { keepTiles, untiled } from '../paint/tiles';
 import type { Band } from '../view/layout';
 import type { Pane, Scene, Stage } from './state';
 
@@ -27,9 +27,15 @@ function buildPane(
 ): Pane {
   'worklet';
   const traces = studies.flatMap(study => study.traces);
-  const legend = setLegend(studio, scene, studies, scene.series.day.length - 1);
+  const legend = recordLegend(
+    studio,
+    scene,
+    studies,
+    band.top,
+    scene.series.day.length - 1,
+  );
   const top =
-    band.top + Math.min(legendHeight(legend), band.height * MAX_LEGEND_SHARE);
+    band.top + Math.min(legend.height, band.height * MAX_LEGEND_SHARE);
   return {
     ...band,
     studies,
@@ -37,11 +43,7 @@ function buildPane(
     unit: 'price',
     bounds: null,
     guides: [],
-    layers: studyLayers(studies, scene.theme, middle).map(layer => ({
-      layer,
-      tiles: [],
-      strip: null,
-    })),
+    layers: studyLayers(studies, scene.theme, middle).map(untiled),
     ranged: traces.map(trace => trace.values),
     holdsZero: traces.some(trace => trace.shape === 'columns'),
     empty: true,
@@ -118,11 +120,12 @@ export function buildStage(studio: Studio, scene: Scene): Stage {
   };
 }
 
-/** Frees the stage's paths. Its studio serves the next one. */
+/** Frees the stage's Skia objects. Its studio serves the next one. */
 export function strikeStage(stage: Stage): void {
   'worklet';
-  [...stage.panes, stage.volume].forEach(pane =>
-    pane.layers.forEach(layer => keepTiles(layer, [])),
-  );
+  [...stage.panes, stage.volume].forEach(pane => {
+    pane.layers.forEach(layer => keepTiles(layer, []));
+    pane.legend.picture.dispose();
+  });
   stage.skyline?.path.dispose();
 }

@@ -138,7 +138,10 @@ export interface Engine {
   readout: ReadoutPlace | null;
   overview: Size | null;
   pictures: Record<Surface, SkPicture[]>;
-  frameAsked: boolean;
+  /** Whether the next frame has anything new to paint. */
+  changed: boolean;
+  /** Numbers each run of frames. A newer run ends an older one that was only waiting. */
+  loop: number;
   /** When the last frame ran, while frames follow each other. */
   lastFrameAt: number | null;
   /** A wheel has no last event, so the view counts as moving until this time. */
@@ -168,7 +171,8 @@ export function createEngine(host: Host): Engine {
     readout: null,
     overview: null,
     pictures: { plot: [], readout: [], overview: [] },
-    frameAsked: false,
+    changed: false,
+    loop: 0,
     lastFrameAt: null,
     busyUntil: 0,
     told: { bars: 0, rest: '' },

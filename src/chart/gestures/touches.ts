@@ -203,6 +203,7 @@ export function watchStillness(engine: StagedEngine): boolean {
     return true;
   }
   touch.mode = 'crosshair';
+  engine.changed = true;
   aimCrosshair(engine, touch.fingers[0]);
   reportRest(engine);
   return false;

@@ -92,9 +92,7 @@ export function paintValueAxis(
     }
   });
   ticks.forEach(({ y, text }) => {
-    if (
-      taken.every(other => Math.abs(other - y) >= (TAG_HEIGHT + LABEL_SIZE) / 2)
-    ) {
+    if (taken.every(other => Math.abs(other - y) >= TAG_HEIGHT - 1)) {
       writeWithin(canvas, studio, text, x, y, colors.secondaryText, room);
     }
   });

@@ -2,17 +2,23 @@ import type { ChartType } from '../../contract/records';
 import type { Fill, Study, Trace } from '../../indicators/study';
 import type { Theme } from '../../theme';
 import type { PriceSeries } from '../../types';
-import { tint } from './studio';
+import { blend, tint } from './colors';
 
-const PRICE_LINE_WIDTH = 1.7;
-const STUDY_LINE_WIDTH = 1.15;
+const PRICE_LINE_WIDTH = 1.65;
+const STUDY_LINE_WIDTH = 1;
 const VOLUME_OPACITY = 0.24;
 const COLUMN_OPACITY = 0.7;
 const BAND_OPACITY = 0.08;
 const CLOUD_OPACITY = 0.16;
 
 /** The tip that a mark is drawn with. Its size follows the zoom. */
-export type Nib = 'wick' | 'body' | 'hollow' | 'openTick' | 'closeTick' | 'dot';
+export type Nib =
+  | 'wick'
+  | 'body'
+  | 'hollow'
+  | 'openTick'
+  | 'closeTick'
+  | 'column';
 
 /** Picks the bars where `values` is at least `over` (zero when null), or the rest. */
 export interface Side {
@@ -24,9 +30,10 @@ export interface Side {
 /** One colour's worth of a pane. Every chart type and indicator is a few of these. */
 export type Layer = { color: string; values: Float64Array } & (
   | { shape: 'line'; width: number; side: Side | null }
+  | { shape: 'dots'; side: Side | null }
   /** From the line down to the pane's foot, fading out. */
   | { shape: 'area' }
-  /** An upright stroke a bar, from `values` to `to` (zero when null). */
+  /** A box a bar, from `values` to `to` (zero when null). Its stamps overlap, so its colour is opaque. */
   | { shape: 'marks'; to: Float64Array | null; nib: Nib; side: Side | null }
   /** Between two lines; with `onlyAbove`, only where `values` is the higher. */
   | { shape: 'band'; to: Float64Array; onlyAbove: boolean }
@@ -100,7 +107,13 @@ export function priceLayers(
 export function volumeLayers(series: PriceSeries, theme: Theme): Layer[] {
   'worklet';
   return bothSides(theme, series.close, series.open, (side, color) => [
-    marks(series.volume, null, 'body', side, tint(color, VOLUME_OPACITY)),
+    marks(
+      series.volume,
+      null,
+      'column',
+      side,
+      blend(color, theme.colors.surface, VOLUME_OPACITY),
+    ),
   ]);
 }
 
@@ -135,8 +148,16 @@ function layersOfTrace(trace: Trace, theme: Theme): Layer[] {
       return [{ shape, values, width: STUDY_LINE_WIDTH, side, color }];
     }
     return shape === 'dots'
-      ? [marks(values, values, 'dot', side, color)]
-      : [marks(values, null, 'body', side, tint(color, COLUMN_OPACITY))];
+      ? [{ shape, values, side, color }]
+      : [
+          marks(
+            values,
+            null,
+            'column',
+            side,
+            blend(color, theme.colors.surface, COLUMN_OPACITY),
+          ),
+        ];
   };
   return trace.trend
     ? bothSides(theme, trace.trend, null, layersOf)

@@ -1,8 +1,10 @@
+import type { SkCanvas, SkPicture } from '@shopify/react-native-skia';
 import type { Study } from '../../indicators/study';
 import type { Scene } from '../engine/state';
 import { readStudy } from '../scales/readout';
-import type { Frame } from './frame';
-import { tint, type Studio } from './studio';
+import { tint } from './colors';
+import { recordPicture } from './recording';
+import type { Studio } from './studio';
 import { LINE_HEIGHT, paintPlate, textWidth, write } from './text';
 
 const MARGIN = { side: 8, top: 3 };
@@ -17,10 +19,16 @@ interface Word {
   width: number;
 }
 
-/** A pane's indicator names and their values at one bar, set in rows. */
+interface Row {
+  width: number;
+  words: (Word & { x: number })[];
+}
+
+/** A pane's indicator names and their values at one bar. */
 export interface Legend {
   bar: number;
-  rows: { width: number; words: (Word & { x: number })[] }[];
+  height: number;
+  picture: SkPicture;
 }
 
 function wordsOf(
@@ -58,15 +66,15 @@ function widthOf(words: Word[]): number {
 }
 
 /** A study's lines are named when that fits one row; otherwise their colours tell them apart. */
-export function setLegend(
+function setRows(
   studio: Studio,
   scene: Scene,
   studies: Study[],
   bar: number,
-): Legend {
+): Row[] {
   'worklet';
   const room = scene.layout.plot.width - MARGIN.side;
-  const rows: Legend['rows'] = [];
+  const rows: Row[] = [];
   studies.forEach(study => {
     const named = wordsOf(studio, scene, study, bar, true);
     const words =
@@ -84,23 +92,19 @@ export function setLegend(
       row.width = x + word.width;
     });
   });
-  return { bar, rows };
+  return rows;
 }
 
-export function legendHeight(legend: Legend): number {
-  'worklet';
-  return MARGIN.top + legend.rows.length * LINE_HEIGHT;
-}
-
-export function paintLegend(
-  frame: Frame,
-  legend: Legend,
+function paintRows(
+  canvas: SkCanvas,
+  studio: Studio,
+  scene: Scene,
+  rows: Row[],
   paneTop: number,
 ): void {
   'worklet';
-  const { canvas, studio, scene } = frame;
   const ground = tint(scene.theme.colors.surface, PLATE_OPACITY);
-  legend.rows.forEach((row, index) => {
+  rows.forEach((row, index) => {
     const y = paneTop + MARGIN.top + index * LINE_HEIGHT;
     const width = row.width - WORD_GAP + 2 * PLATE_PADDING;
     paintPlate(
@@ -120,4 +124,22 @@ export function paintLegend(
       ),
     );
   });
+}
+
+export function recordLegend(
+  studio: Studio,
+  scene: Scene,
+  studies: Study[],
+  paneTop: number,
+  bar: number,
+): Legend {
+  'worklet';
+  const rows = setRows(studio, scene, studies, bar);
+  return {
+    bar,
+    height: MARGIN.top + rows.length * LINE_HEIGHT,
+    picture: recordPicture(studio.graphics, canvas =>
+      paintRows(canvas, studio, scene, rows, paneTop),
+    ),
+  };
 }

@@ -1,19 +1,18 @@
 import { clamp } from '../view/viewport';
 import type { Nib } from './layers';
 
-/** In device pixels. `shift` moves the mark sideways from its bar's middle. */
+/** In device pixels. `height` is added to a mark's own, so that a flat bar is still a dash. `shift` moves it sideways. */
 export interface NibSize {
   width: number;
   height: number;
   shift: number;
 }
 
-const BODY_SHARE = 0.74;
-const WICK_SHARE = 0.2;
-const DOT_SHARE = 0.55;
+/** Shares of a bar's slot. */
+const SHARE = { body: 0.74, wick: 0.2, ticks: 0.9, crowded: 0.8, dot: 0.7 };
 /** Under this many pixels a bar, a body cannot stand out from its wick. */
-const CROWDED_PIXELS = 4;
-const DOT_POINTS = { least: 1, most: 3.5 };
+const CROWDED_PIXELS = 3;
+const DOT_POINTS = { least: 1.3, most: 4 };
 
 /** Whole pixels, with bodies an even number wider than wicks: every candle is crisp, alike and centred. */
 export function nibSizes(
@@ -22,30 +21,31 @@ export function nibSizes(
 ): Record<Nib, NibSize> {
   'worklet';
   const crowded = barPixels < CROWDED_PIXELS;
-  const wick = crowded
-    ? Math.max(1, Math.round(barPixels * (1 - WICK_SHARE)))
-    : Math.round(clamp(barPixels * WICK_SHARE, 1, pixelRatio));
+  const wick = Math.round(
+    clamp(barPixels * (crowded ? SHARE.crowded : SHARE.wick), 1, pixelRatio),
+  );
+  const widestApart = Math.floor((barPixels - 1 - wick) / 2);
   const shoulder = crowded
     ? 0
-    : Math.min(
-        Math.round((barPixels * BODY_SHARE - wick) / 2),
-        Math.floor((barPixels - 1 - wick) / 2),
-      );
+    : clamp(Math.round((barPixels * SHARE.body - wick) / 2), 1, widestApart);
   const body = wick + 2 * shoulder;
-  const tick = Math.max(shoulder, Math.floor((barPixels * 0.9 - wick) / 2));
-  const dot = Math.round(
-    clamp(
-      barPixels * DOT_SHARE,
-      DOT_POINTS.least * pixelRatio,
-      DOT_POINTS.most * pixelRatio,
-    ),
+  const tick = Math.max(
+    shoulder,
+    Math.floor((barPixels * SHARE.ticks - wick) / 2),
   );
   return {
-    wick: { width: wick, height: wick, shift: 0 },
+    wick: { width: wick, height: 0, shift: 0 },
     body: { width: body, height: wick, shift: 0 },
-    hollow: { width: body - 2 * wick, height: 1, shift: 0 },
+    column: { width: body, height: 0, shift: 0 },
+    hollow: { width: body - 2 * wick, height: 0, shift: 0 },
     openTick: { width: tick + wick, height: wick, shift: -tick / 2 },
     closeTick: { width: tick + wick, height: wick, shift: tick / 2 },
-    dot: { width: dot, height: dot, shift: 0 },
   };
+}
+
+/** In points, for bars `barWidth` points apart. */
+export function dotSize(barWidth: number, pixelRatio: number): number {
+  'worklet';
+  const points = clamp(barWidth * SHARE.dot, DOT_POINTS.least, DOT_POINTS.most);
+  return Math.ceil(points * pixelRatio) / pixelRatio;
 }

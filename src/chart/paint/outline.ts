@@ -1,88 +1,102 @@
-import type { SkPathBuilder } from '@shopify/react-native-skia';
-import type { Layer, Side } from './layers';
+import type { SkPathBuilder, SkPoint } from '@shopify/react-native-skia';
+import type { Side } from './layers';
 
-// The loops here run once a bar, in an interpreter on a phone. They call no
-// other worklet, since each such call unpacks its closure anew.
+// These loops run once a bar, in an interpreter on a phone. They call no other
+// worklet, since each such call unpacks its closure anew.
 
-/** A run of slots, `end` left out. */
+/** A run of slots, `end` left out. In its outline, x counts slots from `start`, and y `unit`s of level from `origin`. */
 export interface Run {
   start: number;
   end: number;
   log: boolean;
+  origin: number;
+  unit: number;
 }
 
-/** The run's levels, NaN where there is nothing to draw. */
-function levelsOf(values: Float64Array, side: Side | null, run: Run): number[] {
+/** Each slot's y, NaN where there is nothing to draw. Null values are all zero. */
+export function heightsOf(
+  values: Float64Array | null,
+  side: Side | null,
+  run: Run,
+): number[] {
   'worklet';
-  const { start, end, log } = run;
-  const levels = [];
+  const { start, end, log, origin, unit } = run;
+  const heights = [];
   for (let slot = start; slot < end; slot++) {
-    const value = values[slot];
+    const value = values ? values[slot] : 0;
     const otherSide =
       side !== null &&
       side.values[slot] >= (side.over ? side.over[slot] : 0) !== side.rising;
     if (value === undefined || otherSide || (log && value <= 0)) {
-      levels.push(NaN);
+      heights.push(NaN);
     } else {
-      levels.push(log ? Math.log(value) : value);
+      heights.push(((log ? Math.log(value) : value) - origin) / unit);
     }
   }
-  return levels;
+  return heights;
 }
 
-/** The level nearest zero. Measured from it, none loses precision in Skia's 32-bit floats. */
-function originOf(levels: number[]): number {
-  'worklet';
-  let origin = Infinity;
-  for (let x = 0; x < levels.length; x++) {
-    if (levels[x] * levels[x] < origin * origin) {
-      origin = levels[x];
-    }
-  }
-  return origin;
-}
-
-function outlineLine(
+/** A line through the heights, or with `joined` off, a point at each. */
+export function outlineLine(
   builder: SkPathBuilder,
-  levels: number[],
-  origin: number,
+  heights: number[],
+  joined: boolean,
 ): void {
   'worklet';
   let penDown = false;
-  for (let x = 0; x < levels.length; x++) {
-    const y = levels[x] - origin;
+  for (let x = 0; x < heights.length; x++) {
+    const y = heights[x];
     const drawn = y < Infinity;
-    if (drawn && penDown) {
-      builder.lineTo(x, y);
-    } else if (drawn) {
+    if (drawn && !penDown) {
       builder.moveTo(x, y);
     }
-    penDown = drawn;
+    if (drawn && (penDown || !joined)) {
+      builder.lineTo(x, y);
+    }
+    penDown = drawn && joined;
   }
 }
 
-function outlineMarks(
-  builder: SkPathBuilder,
+/** Two triangles a slot, for a box from one height to the other that `pad` widens and lengthens. */
+export function outlineBoxes(
   from: number[],
-  to: number[] | null,
-  origin: number,
-): void {
+  to: number[],
+  pad: { width: number; height: number },
+): { corners: SkPoint[]; triangles: number[] } {
   'worklet';
+  const across = pad.width / 2;
+  const corners: SkPoint[] = [];
+  const triangles: number[] = [];
   for (let x = 0; x < from.length; x++) {
-    const end = to ? to[x] : 0;
-    if (from[x] < Infinity && (to || from[x] !== 0)) {
-      builder.moveTo(x, from[x] - origin);
-      builder.lineTo(x, end - origin);
+    if (from[x] < Infinity) {
+      const beyond = (from[x] > to[x] ? pad.height : -pad.height) / 2;
+      const near = from[x] + beyond;
+      const far = to[x] - beyond;
+      const first = corners.length;
+      corners.push(
+        { x: x - across, y: near },
+        { x: x + across, y: near },
+        { x: x - across, y: far },
+        { x: x + across, y: far },
+      );
+      triangles.push(
+        first,
+        first + 1,
+        first + 2,
+        first + 1,
+        first + 2,
+        first + 3,
+      );
     }
   }
+  return { corners, triangles };
 }
 
-function outlineBand(
+export function outlineBand(
   builder: SkPathBuilder,
   upper: number[],
   lower: number[],
   onlyAbove: boolean,
-  origin: number,
 ): void {
   'worklet';
   const leastGap = onlyAbove ? 0 : -Infinity;
@@ -93,7 +107,7 @@ function outlineBand(
     if (share > 0) {
       builder.lineTo(
         inside + (outside - inside) * share,
-        upper[inside] + (upper[outside] - upper[inside]) * share - origin,
+        upper[inside] + (upper[outside] - upper[inside]) * share,
       );
     }
   };
@@ -102,59 +116,17 @@ function outlineBand(
     const filled = upper[x] - lower[x] >= leastGap;
     if (filled && first < 0) {
       first = x;
-      builder.moveTo(x, upper[x] - origin);
+      builder.moveTo(x, upper[x]);
     } else if (filled) {
-      builder.lineTo(x, upper[x] - origin);
+      builder.lineTo(x, upper[x]);
     } else if (first >= 0) {
       toCrossing(x - 1, x);
       for (let back = x - 1; back >= first; back--) {
-        builder.lineTo(back, lower[back] - origin);
+        builder.lineTo(back, lower[back]);
       }
       toCrossing(first, first - 1);
       builder.close();
       first = -1;
     }
   }
-}
-
-/**
- * Outlines a run of a layer, with x in slots from the run's start and y in
- * levels from the origin that it returns. Null when there is nothing to draw.
- */
-export function outline(
-  builder: SkPathBuilder,
-  layer: Layer,
-  run: Run,
-): number | null {
-  'worklet';
-  // What joins its points takes one more, to meet the next run.
-  const reach = layer.shape === 'marks' ? run : { ...run, end: run.end + 1 };
-  const levels = levelsOf(
-    layer.values,
-    'side' in layer ? layer.side : null,
-    reach,
-  );
-  const origin = originOf(levels);
-  if (origin === Infinity) {
-    return null;
-  }
-  if (layer.shape === 'marks') {
-    outlineMarks(
-      builder,
-      levels,
-      layer.to && levelsOf(layer.to, null, reach),
-      origin,
-    );
-  } else if (layer.shape === 'band') {
-    outlineBand(
-      builder,
-      levels,
-      levelsOf(layer.to, null, reach),
-      layer.onlyAbove,
-      origin,
-    );
-  } else {
-    outlineLine(builder, levels, origin);
-  }
-  return origin;
 }

@@ -1,127 +1,136 @@
-import type {
-  SkCanvas,
-  SkPath,
-  SkPathBuilder,
-} from '@shopify/react-native-skia';
+import type { SkCanvas, SkPathBuilder } from '@shopify/react-native-skia';
 import type { Pane } from '../engine/state';
+import type { Point } from '../gestures/grip';
 import { pointsPerLevel, yOfLevel } from '../scales/valueScale';
 import { xOfSlot } from '../view/viewport';
+import { tint } from './colors';
 import type { Frame } from './frame';
-import { nibSizes, type NibSize } from './nibs';
-import { paintOf, tint, type Brush, type Studio } from './studio';
-import { stripInView, type Strip } from './tiles';
+import { dotSize, nibSizes } from './nibs';
+import { buildPath, recordPicture } from './recording';
+import { boxStamps, ringStamps } from './stamps';
+import { paintOf, type Studio } from './studio';
+import { TILE_SLOTS, tileView, type TiledLayer } from './tiles';
 
 const AREA_OPACITY = { top: 0.32, foot: 0.02 };
-const MIN_PASSES = 4;
+const NO_NIB = { width: 0, height: 0, shift: 0 };
 
-/**
- * Strokes a path as a ring of smooth hairlines. Skia gives those to the GPU,
- * but rasterises a wider smooth stroke on the CPU, at several times the cost.
- */
-export function strokeLine(
+/** Where a layer's first tile starts on screen, and the points that one step of its x and y covers. */
+interface Placement extends Point {
+  across: number;
+  down: number;
+}
+
+function paintTiles(
   canvas: SkCanvas,
   studio: Studio,
-  path: SkPath,
-  width: number,
-  color: string,
+  { layer, tiles }: TiledLayer,
 ): void {
   'worklet';
-  const paint = paintOf(studio, 'hairline', color);
-  const radius = (width - 1 / studio.pixelRatio) / 2;
-  const radiusPixels = radius * studio.pixelRatio;
-  const passes = Math.max(MIN_PASSES, Math.ceil(radiusPixels * MIN_PASSES));
-  let x = 0;
-  let y = 0;
+  const paint = paintOf(
+    studio,
+    layer.shape === 'line' ? 'hairline' : 'block',
+    layer.color,
+  );
+  tiles.forEach(({ path, boxes }) => {
+    if (path) {
+      canvas.drawPath(path, paint);
+    } else if (boxes) {
+      canvas.drawVertices(boxes, studio.graphics.BlendMode.Src, paint);
+    }
+    canvas.translate(TILE_SLOTS, 0);
+  });
+}
+
+function stampLayer(
+  { canvas, studio }: Frame,
+  tiled: TiledLayer,
+  at: Placement,
+  stamps: Point[],
+): void {
+  'worklet';
+  const picture = (tiled.picture ??= recordPicture(studio.graphics, inner =>
+    paintTiles(inner, studio, tiled),
+  ));
+  const across = at.across * studio.pixelRatio;
+  const down = at.down * studio.pixelRatio;
+  let last = { x: 0, y: 0 };
   canvas.save();
-  canvas.drawPath(path, paint);
-  for (let pass = 0; radiusPixels >= 0.25 && pass < passes; pass++) {
-    const angle = (2 * Math.PI * pass) / passes;
-    canvas.translate(
-      radius * Math.sin(angle) - x,
-      radius * Math.cos(angle) - y,
-    );
-    x = radius * Math.sin(angle);
-    y = radius * Math.cos(angle);
-    canvas.drawPath(path, paint);
-  }
+  canvas.translate(at.x, at.y);
+  canvas.scale(at.across, at.down);
+  stamps.forEach(stamp => {
+    canvas.translate((stamp.x - last.x) / across, (stamp.y - last.y) / down);
+    canvas.drawPicture(picture);
+    last = stamp;
+  });
   canvas.restore();
 }
 
-/** A copy of the strip where it belongs on screen, in units of `across` by `down` points. */
-function placeStrip(
-  frame: Frame,
-  pane: Pane,
-  strip: Strip,
-  across: number,
-  down: number,
-): SkPathBuilder {
-  'worklet';
-  const { width } = frame.scene.layout.plot;
-  const slotWidth = width / frame.view.count;
-  const x = xOfSlot(frame.view, width, strip.start);
-  const unitHeight = -strip.unit * pointsPerLevel(pane.scale);
-  const y = yOfLevel(pane.scale, strip.origin);
-  const matrix = [
-    slotWidth / across,
-    0,
-    x / across,
-    0,
-    unitHeight / down,
-    y / down,
-    0,
-    0,
-    1,
-  ];
-  return frame.studio.graphics.Skia.PathBuilder.MakeFromPath(
-    strip.path,
-  ).transform(matrix);
-}
-
-function finish(builder: SkPathBuilder): SkPath {
-  'worklet';
-  const path = builder.detach();
-  builder.dispose();
-  return path;
-}
-
-/** A unit stroke on a canvas scaled to the nib, so one outline serves every zoom and a flat bar is still a dash. */
-function paintMarks(
-  frame: Frame,
-  pane: Pane,
-  strip: Strip,
-  nib: NibSize,
-  brush: Brush,
-  color: string,
+/** Copies the tiles' paths to their place on screen, for what a stretched canvas would distort. */
+function copyTiles(
+  builder: SkPathBuilder,
+  studio: Studio,
+  { layer, tiles }: TiledLayer,
+  at: Placement,
 ): void {
   'worklet';
-  const { canvas, studio } = frame;
-  const across = nib.width / studio.pixelRatio;
-  const down = nib.height / studio.pixelRatio;
-  const path = finish(placeStrip(frame, pane, strip, across, down));
+  tiles.forEach(({ path }, index) => {
+    if (path) {
+      const x = at.x + index * TILE_SLOTS * at.across;
+      const matrix = studio.graphics.Skia.Matrix([
+        at.across,
+        0,
+        x,
+        0,
+        at.down,
+        at.y,
+        0,
+        0,
+        1,
+      ]);
+      builder.addPath(path, matrix, layer.shape === 'area');
+      matrix.dispose();
+    }
+  });
+}
+
+function paintDots(
+  { canvas, studio }: Frame,
+  tiled: TiledLayer,
+  at: Placement,
+): void {
+  'worklet';
+  const size = dotSize(at.across, studio.pixelRatio);
+  const inDots = {
+    x: at.x / size,
+    y: at.y / size,
+    across: at.across / size,
+    down: at.down / size,
+  };
+  const path = buildPath(studio.graphics, builder =>
+    copyTiles(builder, studio, tiled, inDots),
+  );
   canvas.save();
-  canvas.translate(nib.shift / studio.pixelRatio, 0);
-  canvas.scale(across, down);
-  canvas.drawPath(path, paintOf(studio, brush, color));
+  canvas.scale(size, size);
+  canvas.drawPath(path, paintOf(studio, 'dot', tiled.layer.color));
   canvas.restore();
   path.dispose();
 }
 
 function paintArea(
-  frame: Frame,
+  { canvas, studio }: Frame,
+  tiled: TiledLayer,
+  at: Placement,
   pane: Pane,
-  strip: Strip,
-  color: string,
 ): void {
   'worklet';
-  const { Skia, TileMode } = frame.studio.graphics;
+  const { Skia, TileMode } = studio.graphics;
+  const { color } = tiled.layer;
   const foot = pane.top + pane.height;
-  const builder = placeStrip(frame, pane, strip, 1, 1);
-  builder.lineTo(builder.getLastPt().x, foot);
-  builder.lineTo(
-    xOfSlot(frame.view, frame.scene.layout.plot.width, strip.start),
-    foot,
-  );
-  const path = finish(builder);
+  const path = buildPath(studio.graphics, builder => {
+    copyTiles(builder, studio, tiled, at);
+    builder.lineTo(builder.getLastPt().x, foot);
+    builder.lineTo(at.x, foot);
+  });
   const fade = Skia.Shader.MakeLinearGradient(
     { x: 0, y: pane.scale.top },
     { x: 0, y: foot },
@@ -132,9 +141,9 @@ function paintArea(
     null,
     TileMode.Clamp,
   );
-  const paint = paintOf(frame.studio, 'block', color);
+  const paint = paintOf(studio, 'block', color);
   paint.setShader(fade);
-  frame.canvas.drawPath(path, paint);
+  canvas.drawPath(path, paint);
   paint.setShader(null);
   fade.dispose();
   path.dispose();
@@ -142,32 +151,59 @@ function paintArea(
 
 export function paintLayers(frame: Frame, pane: Pane): void {
   'worklet';
-  const { canvas, studio, view } = frame;
-  const barPixels =
-    (frame.scene.layout.plot.width / view.count) * studio.pixelRatio;
-  const nibs = nibSizes(barPixels, studio.pixelRatio);
+  const { studio, view } = frame;
+  const { width } = frame.scene.layout.plot;
+  const across = width / view.count;
+  const perLevel = pointsPerLevel(pane.scale);
+  const slotPixels = across * studio.pixelRatio;
+  const levelPixels = perLevel * studio.pixelRatio;
+  const nibs = nibSizes(slotPixels, studio.pixelRatio);
+
   pane.layers.forEach(tiled => {
     const { layer } = tiled;
-    if (layer.shape === 'marks' && nibs[layer.nib].width <= 0) {
+    const nib = layer.shape === 'marks' ? nibs[layer.nib] : NO_NIB;
+    if (layer.shape === 'marks' && nib.width <= 0) {
       return;
     }
-    const strip = stripInView(studio.graphics, tiled, view, pane.scale);
-    if (!strip) {
+    tileView(studio.graphics, tiled, view, pane.scale, {
+      width: nib.width / slotPixels,
+      height: nib.height / levelPixels,
+    });
+    if (tiled.tiles.length === 0) {
       return;
     }
-    if (layer.shape === 'marks') {
-      const brush = layer.nib === 'dot' ? 'roundNib' : 'squareNib';
-      paintMarks(frame, pane, strip, nibs[layer.nib], brush, layer.color);
-    } else if (layer.shape === 'area') {
-      paintArea(frame, pane, strip, layer.color);
-    } else {
-      const path = finish(placeStrip(frame, pane, strip, 1, 1));
-      if (layer.shape === 'line') {
-        strokeLine(canvas, studio, path, layer.width, layer.color);
-      } else {
-        canvas.drawPath(path, paintOf(studio, 'block', layer.color));
-      }
-      path.dispose();
+    const { origin, unit, pad } = tiled.cut;
+    const x = xOfSlot(view, width, tiled.tiles[0].start);
+    const at = {
+      x,
+      y: yOfLevel(pane.scale, origin),
+      across,
+      down: -unit * perLevel,
+    };
+    switch (layer.shape) {
+      case 'marks':
+        return stampLayer(
+          frame,
+          tiled,
+          at,
+          boxStamps(nib, {
+            width: pad.width * slotPixels,
+            height: pad.height * levelPixels,
+          }),
+        );
+      case 'line':
+        return stampLayer(
+          frame,
+          tiled,
+          at,
+          ringStamps(layer.width * studio.pixelRatio),
+        );
+      case 'band':
+        return stampLayer(frame, tiled, at, [{ x: 0, y: 0 }]);
+      case 'dots':
+        return paintDots(frame, tiled, at);
+      case 'area':
+        return paintArea(frame, tiled, at, pane);
     }
   });
 }

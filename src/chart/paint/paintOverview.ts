@@ -4,16 +4,16 @@ import type { Size } from '../view/layout';
 import type { Span } from '../view/overview';
 import { monthOf } from '../view/timeline';
 import { clamp } from '../view/viewport';
-import { strokeLine } from './paintLayers';
-import { paintOf, tint } from './studio';
-import { LINE_HEIGHT, paintPlate, write } from './text';
+import { tint } from './colors';
+import { buildPath } from './recording';
+import { paintOf } from './studio';
+import { LINE_HEIGHT, paintPlate, textWidth, write } from './text';
 
 const POINTS_PER_SAMPLE = 2;
 const INSET = 5;
 const LINE_INSET = 9;
-const LINE_WIDTH = 0.8;
 const GRIP = { width: 3, height: 14 };
-const OPACITY = { history: 0.14, window: 0.2 };
+const OPACITY = { history: 0.14, window: 0.2, plate: 0.85 };
 
 /** The closes across the span, on a log scale so that old decades keep their shape. */
 function skylineOf(stage: Stage, span: Span, size: Size): SkPath {
@@ -33,21 +33,19 @@ function skylineOf(stage: Stage, span: Span, size: Size): SkPath {
   );
   const low = Math.min(...levels);
   const range = Math.max(...levels) - low;
-  const builder = stage.studio.graphics.Skia.PathBuilder.Make();
-  // The sides and foot lie outside the strip, so one path serves as both line and fill.
-  builder.moveTo(-INSET, size.height + INSET);
-  levels.forEach((level, step) => {
-    const share = range > 0 ? (level - low) / range : 0.5;
-    const x = -1 + (step / steps) * (size.width + 2);
-    builder.lineTo(
-      x,
-      LINE_INSET + (1 - share) * (size.height - 2 * LINE_INSET),
-    );
+  return buildPath(stage.studio.graphics, builder => {
+    // The sides and foot lie outside the strip, so one path serves as both line and fill.
+    builder.moveTo(-INSET, size.height + INSET);
+    levels.forEach((level, step) => {
+      const share = range > 0 ? (level - low) / range : 0.5;
+      const x = -1 + (step / steps) * (size.width + 2);
+      builder.lineTo(
+        x,
+        LINE_INSET + (1 - share) * (size.height - 2 * LINE_INSET),
+      );
+    });
+    builder.lineTo(size.width + INSET, size.height + INSET);
   });
-  builder.lineTo(size.width + INSET, size.height + INSET);
-  const path = builder.detach();
-  builder.dispose();
-  return path;
 }
 
 export function paintOverview(
@@ -76,11 +74,21 @@ export function paintOverview(
     stage.skyline.path,
     paintOf(studio, 'block', tint(colors.outline, OPACITY.history)),
   );
-  strokeLine(canvas, studio, stage.skyline.path, LINE_WIDTH, colors.outline);
+  canvas.drawPath(
+    stage.skyline.path,
+    paintOf(studio, 'pencil', colors.outline),
+  );
 
   const firstDay =
     scene.series.day[clamp(span.start, 0, scene.series.day.length - 1)];
   const year = String(Math.floor(monthOf(firstDay) / 12));
+  const plate = {
+    x: 0,
+    y: INSET,
+    width: textWidth(studio, year) + 2 * INSET,
+    height: LINE_HEIGHT,
+  };
+  paintPlate(canvas, studio, plate, tint(colors.surface, OPACITY.plate));
   write(
     canvas,
     studio,

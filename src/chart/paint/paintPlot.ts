@@ -6,12 +6,14 @@ import { dateLabel, priceLabel, valueLabel } from '../scales/labels';
 import { valueAt, yOfValue } from '../scales/valueScale';
 import { xOfSlot } from '../view/viewport';
 import { paintDateAxis, paintValueAxis, paneTicks, type Tag } from './axes';
+import { tint } from './colors';
 import { ruleAcross, ruleDown, type Frame } from './frame';
-import { paintLegend, setLegend } from './legend';
+import { recordLegend } from './legend';
 import { paintLayers } from './paintLayers';
 import { paintOf } from './studio';
 
 const POINT_RADIUS = 3;
+const ZONE_OPACITY = 0.06;
 
 /** Marks the latest close, whatever is in view, and gives its tag. */
 function paintLastPrice(frame: Frame, pane: Pane, focus: number): Tag {
@@ -60,6 +62,27 @@ function paintCrosshairLevel(
   return [{ y, text, color: theme.colors.text }];
 }
 
+/** An oscillator's guide levels, with the zone between the outermost tinted. */
+function paintGuides(frame: Frame, pane: Pane): void {
+  'worklet';
+  const { theme, layout } = frame.scene;
+  const heights = pane.guides.map(level => yOfValue(pane.scale, level));
+  if (heights.length > 1) {
+    const y = Math.min(...heights);
+    const zone = {
+      x: 0,
+      y,
+      width: layout.plot.width,
+      height: Math.max(...heights) - y,
+    };
+    frame.canvas.drawRect(
+      zone,
+      paintOf(frame.studio, 'block', tint(theme.colors.accent, ZONE_OPACITY)),
+    );
+  }
+  heights.forEach(y => ruleAcross(frame, y, 'dashed', theme.colors.outline));
+}
+
 function paintPane(frame: Frame, engine: StagedEngine, pane: Pane): void {
   'worklet';
   const { canvas, studio, scene } = frame;
@@ -75,9 +98,7 @@ function paintPane(frame: Frame, engine: StagedEngine, pane: Pane): void {
   const bounds = { x: 0, y: pane.top, width: plot.width, height: pane.height };
   canvas.clipRect(bounds, studio.graphics.ClipOp.Intersect, false);
   ticks.forEach(tick => ruleAcross(frame, tick.y, 'rule', colors.grid));
-  pane.guides.forEach(level =>
-    ruleAcross(frame, yOfValue(pane.scale, level), 'dashed', colors.outline),
-  );
+  paintGuides(frame, pane);
   if (isPricePane) {
     paintLayers(frame, stage.volume);
   }
@@ -94,9 +115,10 @@ function paintPane(frame: Frame, engine: StagedEngine, pane: Pane): void {
     tags.unshift(...paintCrosshairLevel(frame, pane, y, focus));
   }
   if (pane.legend.bar !== focus) {
-    pane.legend = setLegend(studio, scene, pane.studies, focus);
+    pane.legend.picture.dispose();
+    pane.legend = recordLegend(studio, scene, pane.studies, pane.top, focus);
   }
-  paintLegend(frame, pane.legend, pane.top);
+  canvas.drawPicture(pane.legend.picture);
   canvas.restore();
 
   const foot = pane.top + pane.height;

@@ -5,14 +5,20 @@ import { LABEL_SIZE } from '../view/layout';
 /** The parts of Skia that painting uses. They are handed in, so that Node can paint too. */
 export type Graphics = Pick<
   typeof SkiaModule,
-  'Skia' | 'ClipOp' | 'PaintStyle' | 'StrokeCap' | 'TileMode'
+  | 'Skia'
+  | 'ClipOp'
+  | 'PaintStyle'
+  | 'StrokeCap'
+  | 'TileMode'
+  | 'BlendMode'
+  | 'VertexMode'
 >;
 
 interface BrushSpec {
   smooth: boolean;
   /** A fill when absent. `thin` is a whole number of device pixels, and 0 is exactly one. */
   width?: number | 'thin';
-  cap?: 'Square' | 'Round';
+  round?: boolean;
   dashes?: number[];
 }
 
@@ -24,8 +30,8 @@ const BRUSHES = {
   dotted: { smooth: false, width: 'thin', dashes: [2, 2] },
   dashed: { smooth: false, width: 'thin', dashes: [4, 3] },
   hairline: { smooth: true, width: 0 },
-  squareNib: { smooth: false, width: 1, cap: 'Square' },
-  roundNib: { smooth: false, width: 1, cap: 'Round' },
+  dot: { smooth: false, width: 1, round: true },
+  pencil: { smooth: true, width: 'thin' },
   pen: { smooth: true, width: 1.5 },
 } satisfies Record<string, BrushSpec>;
 
@@ -73,8 +79,8 @@ function mixPaint(studio: Studio, spec: BrushSpec, color: string): SkPaint {
     paint.setStyle(graphics.PaintStyle.Stroke);
     paint.setStrokeWidth(spec.width === 'thin' ? thin : spec.width);
   }
-  if (spec.cap) {
-    paint.setStrokeCap(graphics.StrokeCap[spec.cap]);
+  if (spec.round) {
+    paint.setStrokeCap(graphics.StrokeCap.Round);
   }
   if (spec.dashes) {
     const dashes = graphics.Skia.PathEffect.MakeDash(spec.dashes, 0);
@@ -88,15 +94,4 @@ export function paintOf(studio: Studio, brush: Brush, color: string): SkPaint {
   'worklet';
   const byColor = (studio.paints[brush] ??= {});
   return (byColor[color] ??= mixPaint(studio, BRUSHES[brush], color));
-}
-
-/** A `#rrggbb` colour at an opacity from 0 to 1. */
-export function tint(color: string, opacity: number): string {
-  'worklet';
-  return (
-    color +
-    Math.round(opacity * 255)
-      .toString(16)
-      .padStart(2, '0')
-  );
 }

@@ -30,7 +30,7 @@ export function valueLabel(
   }
   return unit === 'volume' || Math.abs(value) >= COMPACT_FROM
     ? formatCompact(value)
-    : formatPrice(value, 2);
+    : formatPrice(value, Math.max(2, priceDecimals(value) - 1));
 }
 
 function decimalsOf(round: number): number {
@@ -52,7 +52,7 @@ export function tickLabel(
     unit !== 'price' &&
     size >= (unit === 'volume' ? CENTS_BELOW : COMPACT_FROM)
   ) {
-    return formatCompact(value);
+    return formatCompact(value).replace(/\.?0+(?=[A-Z]$)/, '');
   }
   const cents =
     unit === 'price' && (step === null ? value : size) < CENTS_BELOW ? 2 : 0;

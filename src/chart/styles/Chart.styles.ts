@@ -36,7 +36,7 @@ export const chartStyles = ({
       position: 'absolute',
       bottom: 0,
       left: '50%',
-      marginLeft: -touchTarget / 2,
+      marginLeft: -touchTarget,
       width: BUTTONS * touchTarget,
       flexDirection: 'row',
       pointerEvents: 'box-none',

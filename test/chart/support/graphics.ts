@@ -10,9 +10,9 @@ export async function loadGraphics() {
   const typeface = Skia.Typeface.MakeFreeTypeFaceFromData(
     Skia.Data.fromBytes(font),
   );
-  const { ClipOp, PaintStyle, StrokeCap, TileMode } = types;
+
   return {
-    graphics: { Skia, ClipOp, PaintStyle, StrokeCap, TileMode },
+    graphics: { ...types, Skia },
     typeface,
   };
 }
