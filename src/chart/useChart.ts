@@ -6,19 +6,14 @@ import {
   toDayNumber,
   type CalendarDate,
 } from '../contract/calendar';
-import type { Pin } from './drawings/shapes';
+import { toAnchors, toSketch } from './drawings/pins';
 import { aimFor, showLatest } from './engine/commands';
 import { setScene } from './engine/scene';
 import { setMarkup, setSupply } from './engine/settings';
 import type { Goal, Message, Rest, Scene } from './engine/state';
 import { createLink, type Link } from './link';
 import { priceLabel } from './scales/labels';
-import type {
-  Anchor,
-  ChartCommands,
-  ChartOptions,
-  VisibleRange,
-} from './types';
+import type { ChartCommands, ChartOptions, VisibleRange } from './types';
 import { useTypeface } from './useTypeface';
 import { layOut, type Size } from './view/layout';
 
@@ -33,10 +28,6 @@ export interface Chart extends ChartCommands {
     link: Link;
     resize(size: Size): void;
   };
-}
-
-function toAnchors(pins: Pin[]): Anchor[] {
-  return pins.map(({ day, price }) => ({ date: toCalendarDate(day), price }));
 }
 
 function deliver(
@@ -114,13 +105,7 @@ export function useChart(options: ChartOptions): Chart {
     [link, edge, warmUpBars],
   );
   useLayoutEffect(() => {
-    const sketches = drawings.map(({ points, ...drawing }) => ({
-      ...drawing,
-      pins: points.map(({ date, price }) => ({
-        day: toDayNumber(date),
-        price,
-      })),
-    }));
+    const sketches = drawings.map(toSketch);
     link.run(setMarkup, {
       sketches,
       selectedId,

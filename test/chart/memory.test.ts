@@ -1,5 +1,4 @@
 import { nudge } from '../../src/chart/engine/commands';
-import { disposeEngine } from '../../src/chart/engine/loop';
 import { toSeries } from '../../src/utils/series';
 import { setUpRigs, studiesOf, wavyBars } from './support';
 import { tour } from './support/tour';
@@ -48,21 +47,20 @@ test('live Skia objects stay level over 10,000 pan frames, and none outlive the 
   }
   expect(peaks[0]).toBeGreaterThan(10);
   expect(peaks[1]).toBe(peaks[0]);
-  rig.run(disposeEngine).settle();
+  rig.close();
   expect(liveObjects()).toBe(0);
 });
 
 test('opening and closing the chart 50 times leaves none', () => {
   const studies = studiesOf(series, 'ichimoku', 'macd');
-  tour(createRig()).run(disposeEngine);
+  tour(createRig()).close();
   for (let opened = 0; opened < 50; opened++) {
     createRig()
       .show({ series, studies })
       .settle()
       .flick(20, 300)
       .wait(48)
-      .run(disposeEngine)
-      .settle();
+      .close();
   }
   expect(liveObjects()).toBe(0);
 });

@@ -1,7 +1,6 @@
 import { transformSync } from '@babel/core';
 import { readFileSync } from 'node:fs';
 import vm from 'node:vm';
-import { disposeEngine } from '../../src/chart/engine/loop';
 import { setUpRigs } from './support';
 import { tour } from './support/tour';
 import { createUiRuntime } from './support/uiRuntime';
@@ -16,7 +15,7 @@ test("the chart behaves and paints the same on a separate runtime, as on a phone
   const separate = tour(createRig(createUiRuntime()));
   expect(separate.engine).not.toBeInstanceOf(Object);
   expect(outcome(separate)).toEqual(outcome(tour(createRig())));
-  expect(separate.run(disposeEngine).settle().engine.stage).toBeNull();
+  expect(separate.close().engine.stage).toBeNull();
 });
 
 test('that runtime fails when a directive is removed', () => {

@@ -4,7 +4,8 @@ import { valueAt, yOfValue } from '../scales/valueScale';
 import { dayOfSlot, slotOfDay } from '../view/timeline';
 import { clamp, positionAt } from '../view/viewport';
 import { partAt } from './hitTest';
-import { shapeOf, type Pin, type Sketch } from './shapes';
+import type { Pin, Sketch } from './pins';
+import { shapeOf } from './shapes';
 import { TOOLS } from './tools';
 
 const SNAP_DISTANCE = 8;

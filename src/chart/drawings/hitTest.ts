@@ -1,7 +1,8 @@
 import type { StagedEngine } from '../engine/state';
 import type { Point } from '../gestures/grip';
 import { clamp } from '../view/viewport';
-import { shapeOf, type Shape, type Sketch } from './shapes';
+import type { Sketch } from './pins';
+import { shapeOf, type Shape } from './shapes';
 
 /** Half a touch target. */
 const HANDLE_REACH = 22;

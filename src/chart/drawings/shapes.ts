@@ -1,26 +1,15 @@
 import type { SkRect } from '@shopify/react-native-skia';
-import type { DayNumber } from '../../contract/calendar';
 import type { StagedEngine } from '../engine/state';
 import { LINE_HEIGHT, textWidth } from '../paint/text';
 import { priceLabel } from '../scales/labels';
 import { yOfValue } from '../scales/valueScale';
-import type { ChartDrawing } from '../types';
 import { LABEL_SIZE } from '../view/layout';
 import { slotOfDay } from '../view/timeline';
 import { xOfSlot } from '../view/viewport';
+import type { Sketch } from './pins';
 import { TOOLS, type End, type Figure, type Tool } from './tools';
 
 export const LABEL_PADDING = 4;
-
-/** An anchor as the UI thread holds it. */
-export interface Pin {
-  day: DayNumber;
-  price: number;
-}
-
-export interface Sketch extends Omit<ChartDrawing, 'points'> {
-  pins: Pin[];
-}
 
 /** A sketch on screen, with its labels measured. */
 export interface Shape extends Omit<Figure, 'labels'> {

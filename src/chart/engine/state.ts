@@ -3,7 +3,7 @@ import type { Compression, DayNumber } from '../../contract/calendar';
 import type { Study } from '../../indicators/study';
 import type { PriceSeries } from '../../types';
 import type { Edit } from '../drawings/editing';
-import type { Pin, Sketch } from '../drawings/shapes';
+import type { Pin, Sketch } from '../drawings/pins';
 import type { Grip, Point } from '../gestures/grip';
 import type { Trail } from '../gestures/trail';
 import type { Legend } from '../paint/legend';

@@ -1,4 +1,4 @@
-import { wake } from '../../../src/chart/engine/loop';
+import { disposeEngine, wake } from '../../../src/chart/engine/loop';
 import { setScene } from '../../../src/chart/engine/scene';
 import { createEngine } from '../../../src/chart/engine/state';
 import {
@@ -57,6 +57,11 @@ export class Rig {
     this.carry(worklet)(this.engine, ...args.map(arg => this.carry(arg)));
     this.carry(wake)(this.engine, 'soon');
     return this;
+  }
+
+  close() {
+    this.carry(disposeEngine)(this.engine);
+    return this.settle();
   }
 
   show(changes) {

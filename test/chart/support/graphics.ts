@@ -1,7 +1,8 @@
-import CanvasKitInit from 'canvaskit-wasm/bin/full/canvaskit';
+import CanvasKitInit from 'canvaskit-wasm/full';
 import * as types from '@shopify/react-native-skia/lib/commonjs/skia/types';
 import { JsiSkApi } from '@shopify/react-native-skia/lib/commonjs/skia/web';
 import { readFileSync } from 'node:fs';
+import type { Graphics } from '../../../src/chart/paint/studio';
 
 /** Real Skia, on the CPU. */
 export async function loadGraphics() {
@@ -9,26 +10,10 @@ export async function loadGraphics() {
   const font = readFileSync('assets/fonts/IBMPlexSans-Regular.ttf');
   const typeface = Skia.Typeface.MakeFreeTypeFaceFromData(
     Skia.Data.fromBytes(font),
-  );
+  )!;
 
   return {
-    graphics: { ...types, Skia },
+    graphics: { ...types, Skia } as unknown as Graphics,
     typeface,
   };
-}
-
-/** An image's colours, by device pixel. */
-export function pixelsOf(image) {
-  const width = image.width();
-  const height = image.height();
-  const bytes = image.readPixels(0, 0, {
-    width,
-    height,
-    colorType: types.ColorType.RGBA_8888,
-    alphaType: types.AlphaType.Unpremul,
-  });
-  const at = (x, y) =>
-    Array.from(bytes.subarray((y * width + x) * 4, (y * width + x) * 4 + 3));
-  const colorAt = (x, y) => `#${Buffer.from(at(x, y)).toString('hex')}`;
-  return { width, height, at, colorAt };
 }
