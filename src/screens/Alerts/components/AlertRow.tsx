@@ -43,7 +43,9 @@ export const AlertRow = memo(({ alert, arm }: Props) => {
         contentStyle={styles.content}
       >
         <View style={styles.heading}>
-          <AppText weight="bold">{symbol}</AppText>
+          <AppText weight="bold" numberOfLines={1} style={styles.symbol}>
+            {symbol}
+          </AppText>
           <View style={[styles.badge, styles[alert.state]]}>
             <AppText
               variant="caption"

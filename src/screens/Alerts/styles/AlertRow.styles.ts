@@ -22,6 +22,7 @@ export const alertRowStyles = ({ colors, radius, space }: Theme) =>
       alignItems: 'center',
       columnGap: space.sm,
     },
+    symbol: { flexShrink: 1 },
     badge: {
       flexShrink: 1,
       paddingHorizontal: space.sm,
