@@ -1,27 +1,15 @@
-import type { Unsubscribe } from '../types';
+import { createCell, type Cell } from '../utils/createCell';
 
-/** A value that can be watched, in the shape that `useSyncExternalStore` takes. */
+/** A cell that only its subclass can set, in the shape that `useSyncExternalStore` takes. */
 export class Observable<T> {
-  private readonly listeners = new Set<(value: T, previous: T) => void>();
+  readonly current: Cell<T>['current'];
+  readonly subscribe: Cell<T>['subscribe'];
+  protected readonly publish: Cell<T>['set'];
 
-  constructor(private value: T) {}
-
-  readonly current = (): T => this.value;
-
-  readonly subscribe = (
-    listener: (value: T, previous: T) => void,
-  ): Unsubscribe => {
-    this.listeners.add(listener);
-    return () => {
-      this.listeners.delete(listener);
-    };
-  };
-
-  protected publish(value: T): void {
-    const previous = this.value;
-    if (value !== previous) {
-      this.value = value;
-      [...this.listeners].forEach(listener => listener(value, previous));
-    }
+  constructor(initial: T) {
+    const cell = createCell(initial);
+    this.current = cell.current;
+    this.subscribe = cell.subscribe;
+    this.publish = cell.set;
   }
 }

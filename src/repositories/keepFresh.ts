@@ -22,6 +22,7 @@ export function keepFresh(
   let timer: ReturnType<typeof setTimeout> | undefined;
   let newest: Promise<boolean> | null = null;
   let failed = false;
+  let previous = connection.current();
 
   function runIn(delayMs: number): void {
     clearTimeout(timer);
@@ -49,8 +50,10 @@ export function keepFresh(
 
   const stops = [
     visible.subscribe(run),
-    connection.subscribe((state, previous) => {
-      if (state === 'online' && (failed || previous === 'offline')) {
+    connection.subscribe(state => {
+      const wasOffline = previous === 'offline';
+      previous = state;
+      if (state === 'online' && (failed || wasOffline)) {
         run();
       }
     }),

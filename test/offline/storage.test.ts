@@ -123,7 +123,6 @@ describe('Keep offline', () => {
     expect([...new Set(tenths)]).toEqual([0, 2, 4, 6, 8, 10]);
     expect(states.at(-1)).toEqual({
       phase: 'complete',
-      count: 5000,
       since: market.bars('ACME')[0].date,
     });
 
@@ -175,6 +174,23 @@ describe('Keep offline', () => {
     write.mockRestore();
     await wait(MINUTE);
     expect(app.kept.current().ACME.phase).toBe('complete');
+  });
+
+  test('a piece found damaged offline is downloaded again on reconnect', async () => {
+    const { market, phone, app } = await keepUntilPage(Infinity);
+    const { contents } = phone.files;
+    const oldest = [...contents.keys()].findLast(path => /pieces/.test(path));
+    contents.set(oldest, 'garbage');
+    phone.online.set(false);
+    expect((await visit(app, Infinity)).edge).toBe('offline');
+
+    phone.online.set(true);
+    await settle();
+    phone.online.set(false);
+    expectBars(
+      (await visit(launch(phone), Infinity)).series,
+      market.bars('ACME'),
+    );
   });
 
   test('stays whole through a split, without the chart being opened', async () => {

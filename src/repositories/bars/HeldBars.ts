@@ -95,6 +95,7 @@ export class HeldBars extends Observable<Runs> {
           ? { ...others, [compression]: { ...run, pieces, atStart: false } }
           : others,
       );
+      this.save();
     }
   }
 }

@@ -6,7 +6,7 @@ import { toCalendarDate, type CalendarDate } from '../../contract/calendar';
 import { Observable } from '../Observable';
 import type { BarRepository } from './BarRepository';
 import type { HeldBars } from './HeldBars';
-import { runEnd, runLength, runStart, type Runs } from './run';
+import { runEnd, runStart, type Runs } from './run';
 import type { SymbolHistory } from './SymbolHistory';
 
 const AT_A_TIME = 2;
@@ -14,7 +14,7 @@ const AT_A_TIME = 2;
 /** `unsaved` means that the bars came and the disk would not take them. */
 export type KeptState =
   | { phase: 'downloading' | 'interrupted' | 'unsaved'; fraction: number }
-  | { phase: 'complete'; count: number; since: CalendarDate };
+  | { phase: 'complete'; since: CalendarDate };
 
 /** A kept symbol with no state is waiting its turn. */
 export type KeptStates = Record<string, KeptState | undefined>;
@@ -91,7 +91,6 @@ export class KeptHistories extends Observable<KeptStates> {
     } else if (runs.D) {
       this.report(symbol, {
         phase: 'complete',
-        count: runLength(runs.D),
         since: toCalendarDate(runStart(runs.D)),
       });
     }

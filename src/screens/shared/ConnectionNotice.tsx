@@ -1,8 +1,7 @@
-import { useSyncExternalStore } from 'react';
 import { Notice, type IconName } from '../../components';
 import { useAppSelector } from '../../hooks/useStore';
+import { useTimeText } from '../../hooks/useTimeText';
 import type { ConnectionState } from '../../repositories/Connection';
-import { useServices } from '../../services/ServicesContext';
 import { selectConnection } from '../../store/market/selectors';
 import { formatLastUpdated } from '../../utils/formatDate';
 
@@ -22,12 +21,9 @@ interface Props {
 
 /** Says why the screen's figures may be old, and how old. It takes no room otherwise. */
 export function ConnectionNotice({ fetchedAt, stale }: Props) {
-  const { clock, visible } = useServices();
   const connection = useAppSelector(selectConnection);
-  // Read again on return to the foreground, when "today" may be another day.
-  const age = useSyncExternalStore(
-    visible.subscribe,
-    () => fetchedAt && formatLastUpdated(fetchedAt, clock.now()),
+  const age = useTimeText(now =>
+    fetchedAt ? formatLastUpdated(fetchedAt, now) : null,
   );
 
   if (connection === 'online' && !stale) {

@@ -1,5 +1,4 @@
 import type { KeptState } from '../../repositories/bars/KeptHistories';
-import { formatQuantity } from '../../utils/format';
 import { formatDate } from '../../utils/formatDate';
 
 /** One line on where a kept symbol's download stands. */
@@ -8,10 +7,7 @@ export function describeKept(state: KeptState | undefined): string {
     return 'Waiting to download';
   }
   if (state.phase === 'complete') {
-    const days = `${formatQuantity(state.count)} ${
-      state.count === 1 ? 'day' : 'days'
-    }`;
-    return `${days} since ${formatDate(state.since)}`;
+    return `Saved back to ${formatDate(state.since)}`;
   }
   const percent = `${Math.floor(state.fraction * 100)}%`;
   return {
