@@ -77,6 +77,16 @@ test('an edit leaves every other row, and every other kind, as the same objects'
   expect(app.live('list')).toBe(lists);
 });
 
+test('an earlier state still reads as it did', async () => {
+  const app = await launch(createTestServices());
+  app.save(...transactions(250));
+  const earlier = app.state();
+  app.save(transaction('t0', { price: 7 }), transaction('new'));
+  expect(selectRecord(earlier, 'transaction', 'new')).toBeUndefined();
+  expect(selectRecord(earlier, 'transaction', 't0')?.price).toBe(100);
+  expect(selectRecord(app.state(), 'transaction', 'new')?.price).toBe(100);
+});
+
 test('followed symbols leave out deleted lists, deleted portfolios and idle alerts', async () => {
   const app = await launch(createTestServices());
   const alert = (symbol: string, state: 'active' | 'triggered') => ({

@@ -36,12 +36,20 @@ export function allRecords(tables: Tables): StoredRecord[] {
   return Object.keys(tables).flatMap(kind => recordsOf(tables, kind));
 }
 
-function pageHolding(table: Table, id: string): number {
-  let index = table.length - 1;
-  while (index >= 0 && table[index][id]?.id !== id) {
-    index--;
+const pageNumbersByTable = new WeakMap<Table, Map<string, number>>();
+
+/** Each id's page. It is built on first use, and then handed from each version of a table to the next. */
+function pageNumbersOf(table: Table): Map<string, number> {
+  const known = pageNumbersByTable.get(table);
+  if (known) {
+    return known;
   }
-  return index;
+  const pageNumbers = new Map<string, number>();
+  table.forEach((page, index) =>
+    Object.keys(page).forEach(id => pageNumbers.set(id, index)),
+  );
+  pageNumbersByTable.set(table, pageNumbers);
+  return pageNumbers;
 }
 
 export function findRecord(
@@ -49,7 +57,8 @@ export function findRecord(
   { kind, id }: { kind: string; id: string },
 ): StoredRecord | undefined {
   const table = tableOf(tables, kind);
-  return table[pageHolding(table, id)]?.[id];
+  const index = pageNumbersOf(table).get(id);
+  return index === undefined ? undefined : table[index][id];
 }
 
 /** Adds or replaces records. Pages and tables that they leave alone keep their identity. */
@@ -69,14 +78,19 @@ function putInTable(table: Table, records: StoredRecord[]): Table {
   const last = table[table.length - 1];
   let room = last ? PAGE_SIZE - Object.keys(last).length : 0;
 
+  const pageNumbers = pageNumbersOf(table);
+  pageNumbersByTable.delete(table);
+  pageNumbersByTable.set(pages, pageNumbers);
+
   for (const record of records) {
-    let index = pageHolding(pages, record.id);
-    if (index < 0) {
+    let index = pageNumbers.get(record.id);
+    if (index === undefined) {
       if (room <= 0) {
         pages.push({});
         room = PAGE_SIZE;
       }
       index = pages.length - 1;
+      pageNumbers.set(record.id, index);
       room--;
     }
     if (pages[index] === table[index]) {
