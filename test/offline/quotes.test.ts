@@ -9,7 +9,6 @@ import {
   selectQuote,
   selectQuoteFetchedAt,
   selectQuotes,
-  selectQuotesFetchedAt,
 } from '../../src/store/market/selectors';
 import { openStore } from '../../src/store/openStore';
 import { makeQuote } from './support/market';
@@ -121,7 +120,7 @@ describe('quotes', () => {
     app = await launchStore(phone);
     expect(app.select(selectConnection)).toBe('offline');
     expect(app.select(selectQuote, 'AAA')).toEqual(makeQuote('AAA'));
-    expect(app.select(selectQuotesFetchedAt)).toBe(START);
+    expect(app.select(selectQuoteFetchedAt, 'AAA')).toBe(START);
   });
 
   test('a cold store fetches them, and never passes cached ones off as fresh', async () => {
@@ -184,7 +183,7 @@ describe('the connection', () => {
       market.fault = fault;
       await wait(MINUTE + 10_000);
       expect(app.select(selectConnection)).toBe('unreachable');
-      expect(app.select(selectQuotesFetchedAt)).toBe(START);
+      expect(app.select(selectQuoteFetchedAt, 'AAA')).toBe(START);
       market.fault = null;
       await wait(15_000);
       expect(app.select(selectConnection)).toBe('online');

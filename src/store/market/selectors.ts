@@ -1,5 +1,4 @@
 import { createSelector } from '@reduxjs/toolkit';
-import max from 'lodash/max';
 import union from 'lodash/union';
 import type { Quote } from '../../contract/market';
 import type { ConnectionState } from '../../repositories/Connection';
@@ -26,11 +25,6 @@ export const selectQuoteFetchedAt = (
   state: RootState,
   symbol: string,
 ): number | null => state.quotes.fetchedAt[symbol] ?? null;
-
-export const selectQuotesFetchedAt = createSelector(
-  (state: RootState) => state.quotes.fetchedAt,
-  times => max(Object.values(times)) ?? null,
-);
 
 /** Every symbol that a refresh asks for. */
 export const selectQuotedSymbols = createSelector(

@@ -176,7 +176,11 @@ export class Market implements Backend {
       rows = this.news.filter(item => asked.includes(item.symbol));
     } else if (this.versions.has(symbol)) {
       const bars = this.bars(symbol, compression as Compression);
-      const end = sortedIndexBy(bars, { date: before ?? '9999' }, 'date');
+      const end = sortedIndexBy<{ date: string }>(
+        bars,
+        { date: before ?? '9999' },
+        'date',
+      );
       rows = bars.slice(Math.max(0, end - this.pageSize), end);
     } else {
       return refusal(404);
