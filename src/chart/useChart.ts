@@ -1,5 +1,4 @@
 import { useLayoutEffect, useMemo, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useStableCallback } from '../components';
 import {
   toCalendarDate,
@@ -12,10 +11,9 @@ import { setScene } from './engine/scene';
 import { setMarkup, setSupply } from './engine/settings';
 import type { Goal, Message, Rest, Scene } from './engine/state';
 import { createLink, type Link } from './link';
-import { priceLabel } from './scales/labels';
 import type { ChartCommands, ChartOptions, VisibleRange } from './types';
-import { useTypeface } from './useTypeface';
-import { layOut, type Size } from './view/layout';
+import { useScene } from './useScene';
+import type { Size } from './view/layout';
 
 /** Hand it to `ChartPlot`, `ChartReadout` and `ChartOverview`. */
 export interface Chart extends ChartCommands {
@@ -49,51 +47,17 @@ function deliver(
   }
 }
 
-function useScene(options: ChartOptions, size: Size | null): Scene | null {
-  const { symbol, series, chartType, logScale, theme, studies } = options;
-  const typeface = useTypeface();
-  const pixelRatio = useWindowDimensions().scale;
-  return useMemo(() => {
-    if (!series || !size || !typeface) {
-      return null;
-    }
-    const latest = priceLabel(series.close[series.close.length - 1], symbol);
-    const subPanes = studies.filter(study => study.pane === 'sub').length;
-    const layout = layOut(size, subPanes, latest, pixelRatio);
-    return {
-      symbol,
-      series,
-      chartType,
-      logScale,
-      theme,
-      studies,
-      layout,
-      typeface,
-    };
-  }, [
-    symbol,
-    series,
-    chartType,
-    logScale,
-    theme,
-    studies,
-    size,
-    pixelRatio,
-    typeface,
-  ]);
-}
-
 /** Runs a chart on the UI thread. React hears from it only when it comes to rest or wants something. */
 export function useChart(options: ChartOptions): Chart {
   const { edge, warmUpBars, drawings, selectedId } = options;
   const { tool, ink } = options.armed ?? {};
   const [size, resize] = useState<Size | null>(null);
   const [rest, setRest] = useState<Rest | null>(null);
-  const scene = useScene(options, size);
   const hear = useStableCallback((message: Message) =>
     deliver(message, options, setRest),
   );
   const [link] = useState(() => createLink(hear));
+  const scene = useScene(link, options, size);
 
   useLayoutEffect(() => {
     link.open();

@@ -62,6 +62,33 @@ describe('arriving bars', () => {
   });
 });
 
+test.each(['candle', 'area'])(
+  'a %s chart that grew page by page looks like one opened whole',
+  chartType => {
+    const scene = (count, skipped) => {
+      const { series } = newest(count, skipped);
+      return {
+        series,
+        chartType,
+        studies: studiesOf(series, 'ichimoku', 'sar', 'obv', 'macd'),
+      };
+    };
+    const grown = createRig()
+      .show(scene(90, 3))
+      .settle()
+      .show(scene(333, 3))
+      .settle()
+      .show(scene(700, 0))
+      .settle();
+    const whole = createRig().show(scene(700, 0)).settle();
+    const [a, b] = [grown, whole].map(rig => rig.image().readPixels());
+    // Tiles that start elsewhere round a few edge pixels the other way.
+    expect(
+      a.filter((byte, index) => Math.abs(byte - b[index]) > 60).length,
+    ).toBeLessThan(100);
+  },
+);
+
 describe('loading ahead', () => {
   test.each([100, 500])(
     'flicking through 40 years at %i bars with 300 ms a page shows no empty edge',

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -36,39 +37,41 @@ interface Props {
 }
 
 /** Says what lies before the oldest bar, in the room beside it. */
-export function HistoryStatus({ edge, gap, plotWidth, onRetry }: Props) {
-  const styles = useStyles(chartStyles);
-  const { colors } = useTheme();
-  const { text, icon } = STATUS[edge];
-  const width = plotWidth * EMPTY_SHARE;
-  const place = useAnimatedStyle(() => {
-    // It fades in over the last of its room, so that it never shows cut off.
-    const opacity = Math.min(
-      1,
-      (gap.value / width - FADE_FROM) / (FADE_TO - FADE_FROM),
-    );
-    return {
-      display: opacity > 0 ? 'flex' : 'none',
-      opacity: Math.max(0, opacity),
-      transform: [{ translateX: opacity > 0 ? (gap.value - width) / 2 : 0 }],
-    };
-  });
+export const HistoryStatus = memo(
+  ({ edge, gap, plotWidth, onRetry }: Props) => {
+    const styles = useStyles(chartStyles);
+    const { colors } = useTheme();
+    const { text, icon } = STATUS[edge];
+    const width = plotWidth * EMPTY_SHARE;
+    const place = useAnimatedStyle(() => {
+      // It fades in over the last of its room, so that it never shows cut off.
+      const opacity = Math.min(
+        1,
+        (gap.value / width - FADE_FROM) / (FADE_TO - FADE_FROM),
+      );
+      return {
+        display: opacity > 0 ? 'flex' : 'none',
+        opacity: Math.max(0, opacity),
+        transform: [{ translateX: opacity > 0 ? (gap.value - width) / 2 : 0 }],
+      };
+    });
 
-  return (
-    <Animated.View style={[styles.status, { width }, place]}>
-      <View style={styles.statusWords}>
-        {icon ? (
-          <Icon name={icon} />
-        ) : (
-          <ActivityIndicator color={colors.accent} aria-label={text} />
+    return (
+      <Animated.View style={[styles.status, { width }, place]}>
+        <View style={styles.statusWords}>
+          {icon ? (
+            <Icon name={icon} />
+          ) : (
+            <ActivityIndicator color={colors.accent} aria-label={text} />
+          )}
+          <AppText variant="caption" color="secondaryText" align="center">
+            {text}
+          </AppText>
+        </View>
+        {edge === 'failed' && (
+          <Button label="Retry" kind="tinted" onPress={onRetry} />
         )}
-        <AppText variant="caption" color="secondaryText" align="center">
-          {text}
-        </AppText>
-      </View>
-      {edge === 'failed' && (
-        <Button label="Retry" kind="tinted" onPress={onRetry} />
-      )}
-    </Animated.View>
-  );
-}
+      </Animated.View>
+    );
+  },
+);

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import {
   Icon,
@@ -59,29 +59,31 @@ function RoundButton({ icon, label, disabled, onPress }: ButtonProps) {
 }
 
 /** Sits mid-plot over the volume, clear of the latest bars. The zoom buttons never shift under the thumb. */
-export function ViewButtons({ link, rest }: { link: Link; rest: Rest }) {
-  const styles = useStyles(chartStyles);
-  return (
-    <View style={styles.buttons}>
-      <RoundButton
-        icon="minus"
-        label="Zoom out"
-        disabled={rest.count >= MAX_BARS}
-        onPress={() => link.runStaged(zoomStep, -1)}
-      />
-      <RoundButton
-        icon="plus"
-        label="Zoom in"
-        disabled={rest.count <= MIN_BARS}
-        onPress={() => link.runStaged(zoomStep, 1)}
-      />
-      {!rest.atLatest && (
+export const ViewButtons = memo(
+  ({ link, rest }: { link: Link; rest: Rest }) => {
+    const styles = useStyles(chartStyles);
+    return (
+      <View style={styles.buttons}>
         <RoundButton
-          icon="chevron-double-right"
-          label="Latest"
-          onPress={() => link.runStaged(showLatest)}
+          icon="minus"
+          label="Zoom out"
+          disabled={rest.count >= MAX_BARS}
+          onPress={() => link.runStaged(zoomStep, -1)}
         />
-      )}
-    </View>
-  );
-}
+        <RoundButton
+          icon="plus"
+          label="Zoom in"
+          disabled={rest.count <= MIN_BARS}
+          onPress={() => link.runStaged(zoomStep, 1)}
+        />
+        {!rest.atLatest && (
+          <RoundButton
+            icon="chevron-double-right"
+            label="Latest"
+            onPress={() => link.runStaged(showLatest)}
+          />
+        )}
+      </View>
+    );
+  },
+);

@@ -9,7 +9,7 @@ import {
   showsLatest,
   withinLimits,
 } from '../view/viewport';
-import { buildStage, strikeStage } from './stage';
+import { buildStage, inheritOutlines, strikeStage } from './stage';
 import {
   takeOver,
   type Engine,
@@ -107,12 +107,13 @@ export function setScene(bare: Engine, scene: Scene | null): void {
     bare.motion = before && release(bare.view, before.extent, 0);
     return;
   }
-  if (before) {
-    strikeStage(before);
-  }
   const engine = Object.assign(bare, {
     stage: buildStage(studioFor(bare, scene), scene),
   });
+  if (before) {
+    inheritOutlines(engine.stage, before);
+    strikeStage(before);
+  }
   const sameSymbol = before !== null && before.scene.symbol === scene.symbol;
   if (
     sameSymbol &&

@@ -7,8 +7,9 @@ import {
 } from '../paint/layers';
 import { recordLegend } from '../paint/legend';
 import type { Studio } from '../paint/studio';
-import { keepTiles, untiled } from '../paint/tiles';
+import { inheritTiles, keepTiles, untiled } from '../paint/tiledLayer';
 import type { Band } from '../view/layout';
+import { slotOfDay } from '../view/timeline';
 import type { Pane, Scene, Stage } from './state';
 
 const VOLUME_SHARE = 0.15;
@@ -118,6 +119,22 @@ export function buildStage(studio: Studio, scene: Scene): Stage {
     skyline: null,
     shown: {},
   };
+}
+
+export function inheritOutlines(stage: Stage, before: Stage): void {
+  'worklet';
+  const last = before.extent.bars - 1;
+  const shift =
+    slotOfDay(stage.scene.series, before.scene.series.day[last]) - last;
+  const panesBefore = [before.volume, ...before.panes];
+  [stage.volume, ...stage.panes].forEach((pane, index) =>
+    pane.layers.forEach((heir, place) => {
+      const layerBefore = panesBefore[index]?.layers[place];
+      if (layerBefore) {
+        inheritTiles(heir, layerBefore, shift);
+      }
+    }),
+  );
 }
 
 /** Frees the stage's Skia objects. Its studio serves the next one. */

@@ -8,7 +8,7 @@ import type { Grip, Point } from '../gestures/grip';
 import type { Trail } from '../gestures/trail';
 import type { Legend } from '../paint/legend';
 import type { Graphics, Studio } from '../paint/studio';
-import type { TiledLayer } from '../paint/tiles';
+import type { TiledLayer } from '../paint/tiledLayer';
 import type { ValueScale } from '../scales/valueScale';
 import type { ChartOptions, ToolId } from '../types';
 import type { Band, Layout, Size } from '../view/layout';

@@ -9,7 +9,8 @@ import { dotSize, nibSizes } from './nibs';
 import { buildPath, recordPicture } from './recording';
 import { boxStamps, ringStamps } from './stamps';
 import { paintOf, type Studio } from './studio';
-import { TILE_SLOTS, tileView, type TiledLayer } from './tiles';
+import { TILE_SLOTS } from './tile';
+import { tileView, type TiledLayer } from './tiledLayer';
 
 const AREA_OPACITY = { top: 0.32, foot: 0.02 };
 const NO_NIB = { width: 0, height: 0, shift: 0 };
@@ -129,7 +130,8 @@ function paintArea(
   const path = buildPath(studio.graphics, builder => {
     copyTiles(builder, studio, tiled, at);
     builder.lineTo(builder.getLastPt().x, foot);
-    builder.lineTo(at.x, foot);
+    // The first tile can start before the first bar.
+    builder.lineTo(at.x - Math.min(0, tiled.tiles[0].start) * at.across, foot);
   });
   const fade = Skia.Shader.MakeLinearGradient(
     { x: 0, y: pane.scale.top },

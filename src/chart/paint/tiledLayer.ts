@@ -1,35 +1,15 @@
-import type { SkPath, SkPicture, SkVertices } from '@shopify/react-native-skia';
+import type { SkPicture } from '@shopify/react-native-skia';
 import type { ValueScale } from '../scales/valueScale';
 import type { Size } from '../view/layout';
 import type { Viewport } from '../view/viewport';
 import type { Layer } from './layers';
-import {
-  heightsOf,
-  outlineBand,
-  outlineBoxes,
-  outlineLine,
-  type Run,
-} from './outline';
-import { buildPath } from './recording';
 import type { Graphics } from './studio';
-
-export const TILE_SLOTS = 128;
+import { cutTile, TILE_SLOTS, tileFits, type Cut, type Tile } from './tile';
 
 /** Boxes are cut to this share of their nib, and serve until they are outside the other two. */
 const PAD_SHARE = { fresh: 0.6, least: 1 / 3, most: 1 };
 /** Skia's floats have 32 bits, so tiles are cut anew once the scale has moved this many ranges from theirs. */
 const MOST_DRIFT = 100;
-
-export interface Tile {
-  start: number;
-  path?: SkPath;
-  boxes?: SkVertices;
-}
-
-/** What all of a layer's tiles are cut to. `pad` is in slots and levels. */
-interface Cut extends Pick<Run, 'origin' | 'unit'> {
-  pad: Size;
-}
 
 /**
  * A layer's outline, kept for the slots in view. Most frames only move it by a
@@ -47,68 +27,16 @@ export function untiled(layer: Layer): TiledLayer {
   'worklet';
   return {
     layer,
-    cut: { origin: NaN, unit: NaN, pad: { width: 0, height: 0 } },
+    cut: {
+      origin: NaN,
+      unit: NaN,
+      log: false,
+      phase: 0,
+      pad: { width: 0, height: 0 },
+    },
     tiles: [],
     picture: null,
   };
-}
-
-function cutTile(
-  graphics: Graphics,
-  { layer, cut }: TiledLayer,
-  start: number,
-  log: boolean,
-): Tile {
-  'worklet';
-  const { origin, unit, pad } = cut;
-  // What joins its points takes one more, to meet the next tile.
-  const joined = layer.shape !== 'marks' && layer.shape !== 'dots';
-  const run = {
-    start,
-    end: start + TILE_SLOTS + (joined ? 1 : 0),
-    log,
-    origin,
-    unit,
-  };
-  const heights = heightsOf(
-    layer.values,
-    'side' in layer ? layer.side : null,
-    run,
-  );
-  if (!heights.some(Number.isFinite)) {
-    return { start };
-  }
-  if (layer.shape === 'marks') {
-    const { corners, triangles } = outlineBoxes(
-      heights,
-      heightsOf(layer.to, null, run),
-      {
-        width: pad.width,
-        height: pad.height / unit,
-      },
-    );
-    return {
-      start,
-      boxes: graphics.Skia.MakeVertices(
-        graphics.VertexMode.Triangles,
-        corners,
-        undefined,
-        undefined,
-        triangles,
-      ),
-    };
-  }
-  const path = buildPath(graphics, builder =>
-    layer.shape === 'band'
-      ? outlineBand(
-          builder,
-          heights,
-          heightsOf(layer.to, null, run),
-          layer.onlyAbove,
-        )
-      : outlineLine(builder, heights, joined),
-  );
-  return { start, path };
 }
 
 /** Frees the picture and every tile that is not in `kept`. */
@@ -125,13 +53,14 @@ export function keepTiles(tiled: TiledLayer, kept: Tile[]): void {
 }
 
 function stillServes(
-  { origin, unit, pad }: Cut,
+  { origin, unit, log, pad }: Cut,
   scale: ValueScale,
   nib: Size,
 ): boolean {
   'worklet';
   const range = scale.high - scale.low;
   return (
+    log === scale.log &&
     Math.abs(scale.low - origin) < range * MOST_DRIFT &&
     range < unit * MOST_DRIFT &&
     pad.width >= nib.width * PAD_SHARE.least &&
@@ -156,26 +85,57 @@ export function tileView(
       width: nib.width * PAD_SHARE.fresh,
       height: nib.height * PAD_SHARE.fresh,
     };
-    tiled.cut = { origin: scale.low, unit: scale.high - scale.low, pad };
+    tiled.cut = {
+      origin: scale.low,
+      unit: scale.high - scale.low,
+      log: scale.log,
+      phase: 0,
+      pad,
+    };
   }
-  const { layer, tiles } = tiled;
+  const { layer, tiles, cut } = tiled;
   const first = Math.floor(
-    Math.max(0, view.right - view.count - 1) / TILE_SLOTS,
+    (Math.max(0, view.right - view.count - 1) - cut.phase) / TILE_SLOTS,
   );
   const last = Math.floor(
-    Math.min(layer.values.length - 1, view.right) / TILE_SLOTS,
+    (Math.min(layer.values.length - 1, view.right) - cut.phase) / TILE_SLOTS,
   );
+  const firstStart = first * TILE_SLOTS + cut.phase;
+  const count = Math.max(0, last - first + 1);
   if (
-    tiles[0]?.start !== first * TILE_SLOTS ||
-    tiles.length !== last - first + 1
+    tiles.length !== count ||
+    tiles.some((tile, index) => tile.start !== firstStart + index * TILE_SLOTS)
   ) {
-    const wanted = Array.from({ length: last - first + 1 }, (_, offset) => {
-      const start = (first + offset) * TILE_SLOTS;
+    const wanted = Array.from({ length: count }, (_, index) => {
+      const start = firstStart + index * TILE_SLOTS;
       return (
         tiles.find(tile => tile.start === start) ??
-        cutTile(graphics, tiled, start, scale.log)
+        cutTile(graphics, layer, cut, start)
       );
     });
     keepTiles(tiled, wanted);
+  }
+}
+
+/** Takes over the tiles that new data leaves unchanged, such as those in view when `shift` older bars arrive. */
+export function inheritTiles(
+  heir: TiledLayer,
+  before: TiledLayer,
+  shift: number,
+): void {
+  'worklet';
+  const { layer } = heir;
+  if (
+    layer.shape === before.layer.shape &&
+    layer.color === before.layer.color
+  ) {
+    heir.cut = { ...before.cut, phase: before.cut.phase + shift };
+    heir.tiles = before.tiles
+      .splice(0)
+      .map(tile => ({ ...tile, start: tile.start + shift }));
+    keepTiles(
+      heir,
+      heir.tiles.filter(tile => tileFits(tile, layer, heir.cut)),
+    );
   }
 }
