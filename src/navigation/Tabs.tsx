@@ -2,6 +2,7 @@ import {
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, useStyles, useTheme, type IconName } from '../components';
 import { AlertsScreen } from '../screens/Alerts/AlertsScreen';
@@ -10,16 +11,27 @@ import { PortfolioScreen } from '../screens/Portfolio/PortfolioScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { WatchScreen } from '../screens/Watch/WatchScreen';
 import { guardScreen } from './components/CrashBoundary';
-import { TAB_BAR_HEIGHT, navigationStyles } from './styles/navigation.styles';
+import {
+  PILL,
+  TAB_BAR_HEIGHT,
+  navigationStyles,
+} from './styles/navigation.styles';
 import type { TabRoutes } from './types';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
+function TabPill({ name, focused }: { name: IconName; focused: boolean }) {
+  const styles = useStyles(navigationStyles);
+  return (
+    <View style={[styles.pill, focused && styles.currentPill]}>
+      <Icon name={name} color={focused ? 'accentStrong' : 'secondaryText'} />
+    </View>
+  );
+}
+
 function withIcon(name: IconName): BottomTabNavigationOptions {
   return {
-    tabBarIcon: ({ focused }) => (
-      <Icon name={name} color={focused ? 'accentStrong' : 'secondaryText'} />
-    ),
+    tabBarIcon: ({ focused }) => <TabPill name={name} focused={focused} />,
   };
 }
 
@@ -30,17 +42,14 @@ export function Tabs() {
   return (
     <Tab.Navigator
       screenLayout={guardScreen}
-      screenOptions={({ navigation, route }) => ({
+      screenOptions={({ route }) => ({
         headerShown: false,
         tabBarAccessibilityLabel: route.name,
         tabBarActiveTintColor: colors.accentStrong,
         tabBarInactiveTintColor: colors.secondaryText,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: styles.tabLabel,
-        tabBarIconStyle: [
-          styles.tabIcon,
-          navigation.isFocused() && styles.currentTabIcon,
-        ],
+        tabBarIconStyle: PILL,
         tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
       })}
     >

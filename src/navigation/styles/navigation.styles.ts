@@ -3,14 +3,19 @@ import { StyleSheet } from 'react-native';
 import type { Theme } from '../../theme';
 
 export const TAB_BAR_HEIGHT = 60;
-const PILL = { width: 52, height: 30 };
+export const PILL = { width: 52, height: 30 };
 
 export const navigationStyles = ({ colors, fontSize, radius }: Theme) =>
   StyleSheet.create({
     backdrop: { flex: 1, backgroundColor: colors.page },
     tabLabel: { fontSize: fontSize.xs, lineHeight: 18 },
-    tabIcon: { ...PILL, borderRadius: radius.round },
-    currentTabIcon: { backgroundColor: colors.accentTint },
+    pill: {
+      ...PILL,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: radius.round,
+    },
+    currentPill: { backgroundColor: colors.accentTint },
   });
 
 export const navigationTheme = ({ dark, colors, font }: Theme) => {
