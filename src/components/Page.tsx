@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppBar, AppBarTitle, type AppBarTitleProps } from './AppBar';
+import { FocusedField, useFieldInView } from './fields/fieldInView';
 import { pageStyles } from './styles/Page.styles';
 import { usePullToRefresh } from './usePullToRefresh';
 import { useStyles } from './useStyles';
@@ -55,16 +56,26 @@ interface ScrollBodyProps extends ScrollViewProps {
 export function ScrollBody({
   onRefresh,
   contentContainerStyle,
+  children,
   ...rest
 }: ScrollBodyProps) {
   const styles = useStyles(pageStyles);
+  const { reportFocus, scrollProps, contentRef } = useFieldInView();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       refreshControl={usePullToRefresh(onRefresh)}
-      contentContainerStyle={[styles.scrolled, contentContainerStyle]}
+      contentContainerStyle={styles.filling}
+      {...scrollProps}
       {...rest}
-    />
+    >
+      <View
+        ref={contentRef}
+        style={[styles.filling, styles.scrolled, contentContainerStyle]}
+      >
+        <FocusedField value={reportFocus}>{children}</FocusedField>
+      </View>
+    </ScrollView>
   );
 }
 

@@ -95,3 +95,15 @@ test('a sheet closes by a swipe, and rises again if reopened while it leaves', a
   await phone.touch.drag(top, { ...top, y: top.y + 150 });
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
+
+test("a field's error stays in view in the room that a keyboard leaves", async ({
+  phone,
+  page,
+}) => {
+  await phone.open('/details/AAPL');
+  await phone.button('Add transaction').tap();
+  await page.getByLabel('Quantity').fill('1,250');
+  await page.setViewportSize({ width: 320, height: 320 });
+  await phone.button('Save').tap();
+  await expect(phone.text(/^1,250 could mean/)).toBeInViewport({ ratio: 1 });
+});

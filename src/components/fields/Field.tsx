@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from '../AppText';
 import { fieldStyles } from '../styles/Field.styles';
@@ -19,10 +19,11 @@ export function Field({
   hint,
   style,
   children,
-}: FieldProps & { children: ReactNode }) {
+  ref,
+}: FieldProps & { children: ReactNode; ref?: Ref<View> }) {
   const styles = useStyles(fieldStyles);
   return (
-    <View style={[styles.field, style]}>
+    <View ref={ref} style={[styles.field, style]}>
       <AppText variant="label" color="secondaryText">
         {label}
       </AppText>

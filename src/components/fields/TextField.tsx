@@ -1,10 +1,11 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useContext, useRef, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { AppText } from '../AppText';
 import { fieldStyles } from '../styles/Field.styles';
 import { useTheme } from '../ThemeScope';
 import { useStyles } from '../useStyles';
 import { Field, type FieldProps } from './Field';
+import { FocusedField } from './fieldInView';
 
 export interface TextFieldProps
   extends FieldProps,
@@ -30,8 +31,10 @@ export function TextField({
   const { colors, dark } = useTheme();
   const styles = useStyles(fieldStyles);
   const [focused, setFocused] = useState(false);
+  const frame = useRef<View>(null);
+  const reportFocus = useContext(FocusedField);
   return (
-    <Field label={label} error={error} hint={hint} style={style}>
+    <Field ref={frame} label={label} error={error} hint={hint} style={style}>
       <View
         style={[
           styles.box,
@@ -50,10 +53,12 @@ export function TextField({
           {...input}
           onFocus={event => {
             setFocused(true);
+            reportFocus?.(frame.current);
             onFocus?.(event);
           }}
           onBlur={event => {
             setFocused(false);
+            reportFocus?.(null);
             onBlur?.(event);
           }}
           style={[styles.input, input.multiline && styles.multiline]}

@@ -5,7 +5,8 @@ export const pageStyles = ({ colors, space }: Theme) =>
   StyleSheet.create({
     page: { flex: 1, backgroundColor: colors.page },
     body: { flex: 1 },
-    scrolled: { flexGrow: 1, padding: space.md, gap: space.sm },
+    filling: { flexGrow: 1 },
+    scrolled: { padding: space.md, gap: space.sm },
     fields: { gap: space.md },
     footer: {
       backgroundColor: colors.surface,
