@@ -95,14 +95,15 @@ export function ChartDesk({ symbol, look }: Props) {
           )}
         </View>
       </View>
-      {editor.active ? (
+      {editor.active && (
         <DrawingBar
           editor={editor}
           chart={chart}
           landscape={landscape}
           onOpenTools={() => setSheet('draw')}
         />
-      ) : (
+      )}
+      {!editor.active && history.status !== 'unknown' && (
         <Toolbar
           chart={chart}
           look={look}

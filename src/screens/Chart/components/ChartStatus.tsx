@@ -1,6 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { EmptyView, FailureView, LoadingView } from '../../../components';
+import Animated from 'react-native-reanimated';
+import {
+  EmptyView,
+  FailureView,
+  LoadingView,
+  useStyles,
+} from '../../../components';
 import type { BarHistory } from '../../../hooks/useBarHistory';
+import { afterAMoment, deskStyles } from '../styles/ChartDesk.styles';
 
 interface Props {
   symbol: string;
@@ -9,6 +16,7 @@ interface Props {
 
 /** Stands in for the plot while there are no bars to draw. */
 export function ChartStatus({ symbol, history }: Props) {
+  const styles = useStyles(deskStyles);
   const navigation = useNavigation();
   switch (history.status) {
     case 'unknown':
@@ -37,6 +45,10 @@ export function ChartStatus({ symbol, history }: Props) {
         />
       );
     default:
-      return <LoadingView label={`Loading ${symbol}`} />;
+      return (
+        <Animated.View style={[styles.body, afterAMoment]}>
+          <LoadingView label={`Loading ${symbol}`} />
+        </Animated.View>
+      );
   }
 }

@@ -7,6 +7,7 @@ import {
   type Compression,
 } from '../../../contract/calendar';
 import type { BarHistory } from '../../../hooks/useBarHistory';
+import { useServices } from '../../../services/ServicesContext';
 import type { HistoryEdge } from '../../../types';
 import { formatDate } from '../../../utils/formatDate';
 import { nextStep, type Destination } from '../goTo';
@@ -26,12 +27,16 @@ interface GoTo {
 }
 
 /** Why the chart stops at its oldest bar, short of where it was asked to go. */
-function shortfall(oldest: CalendarDate, edge: HistoryEdge): string {
+function shortfall(
+  oldest: CalendarDate,
+  edge: HistoryEdge,
+  online: boolean,
+): string {
   const date = formatDate(oldest);
   if (edge === 'start') {
     return `History starts on ${date}`;
   }
-  const reason = edge === 'offline' ? 'need a connection' : 'did not load';
+  const reason = online ? 'did not load' : 'need a connection';
   return `Bars before ${date} ${reason}`;
 }
 
@@ -43,6 +48,7 @@ export function useGoTo({
   onArrive,
 }: Options): GoTo {
   const toast = useToast();
+  const { online } = useServices();
   // `tried` is the last load that ended. Asking for it again would get no further.
   const [trip, setTrip] = useState<{ to: Destination; tried?: string }>();
   const [progress, setProgress] = useState(0);
@@ -54,7 +60,7 @@ export function useGoTo({
     );
     // A range longer than the whole history is no surprise.
     if (!reached && (kind === 'date' || history.edge !== 'start')) {
-      toast(shortfall(oldest, history.edge));
+      toast(shortfall(oldest, history.edge, online.current()));
     }
   }
 
