@@ -1,0 +1,36 @@
+import { test as base } from '../support';
+import { ChartPage } from './ChartPage';
+import { writePrices } from './prices';
+
+export { expect, pointIn } from '../support';
+export { PRICES } from './prices';
+
+export const test = base.extend<{ chart: ChartPage }>({
+  // Sheets then open at once, which saves most of these tests' time.
+  contextOptions: { reducedMotion: 'reduce' },
+
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+  async marketFiles({}, provide, info) {
+    const folder = info.outputPath('prices');
+    writePrices(folder);
+    await provide(folder);
+  },
+
+  async chart({ phone }, provide) {
+    await provide(new ChartPage(phone));
+  },
+});
+
+export function workspace(symbol: string, fields: object) {
+  const usual = {
+    chartType: null,
+    theme: null,
+    compression: 'D',
+    indicators: [],
+  };
+  return {
+    kind: 'workspace',
+    id: `workspace:${symbol}`,
+    data: { symbol, ...usual, ...fields },
+  };
+}
