@@ -9,7 +9,6 @@ export const test = base.extend<{ chart: ChartPage }>({
   // Sheets then open at once, which saves most of these tests' time.
   contextOptions: { reducedMotion: 'reduce' },
 
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   async marketFiles({}, provide, info) {
     const folder = info.outputPath('prices');
     writePrices(folder);

@@ -40,7 +40,7 @@ export function IndicatorForm({
   const { definition } = initial;
   const styles = useStyles(chartSheetStyles);
   const [ink, setInk] = useState(initial.ink);
-  const { control, formState, handleSubmit, reset } = useForm({
+  const { control, formState, handleSubmit, reset, trigger } = useForm({
     resolver: zodResolver(paramsForm(definition)),
     defaultValues: asTyped(initial.params),
   });
@@ -54,6 +54,9 @@ export function IndicatorForm({
     }
   });
   const apply = handleSubmit(accept);
+  // Changing one field can mend a fault that is shown at another.
+  const { isSubmitted } = formState;
+  const recheck = () => isSubmitted && trigger();
   const restoreDefaults = () =>
     reset(asTyped(definition.schema().parse({})), { keepDefaultValues: true });
 
@@ -89,6 +92,7 @@ export function IndicatorForm({
             label={label}
             inputMode={whole ? 'numeric' : 'decimal'}
             selectTextOnFocus
+            onChangeText={recheck}
             returnKeyType="done"
             onSubmitEditing={() => apply()}
             style={styles.cell}
