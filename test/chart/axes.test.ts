@@ -157,6 +157,24 @@ describe('candles', () => {
     ).toHaveLength(1);
   });
 
+  test('that open at their close take their colour from the close before', () => {
+    const bars = flatBars(3).map((bar, index) => ({
+      ...flatBars(1, [100, 98, 99][index])[0],
+      date: bar.date,
+    }));
+    const rig = zoomTo(createRig().load(bars), 20);
+    const { colorAt } = pixelsOf(rig.image());
+    const colors = bars
+      .slice(0, 2)
+      .map(({ date, close }) =>
+        colorAt(
+          Math.round(rig.xOf(date) * 3),
+          Math.floor(yOfValue(scaleOf(rig), close) * 3),
+        ),
+      );
+    expect(colors).toEqual([up, down]);
+  });
+
   test('are hollow when rising in high contrast', () => {
     const theme = themes.highContrast;
     const bars = markedBars(1);

@@ -20,7 +20,7 @@ export type Nib =
   | 'closeTick'
   | 'column';
 
-/** Picks the bars where `values` is at least `over` (zero when null), or the rest. */
+/** Picks the rising or the falling bars, by `values` against `over` (zero when null). A tie goes by the bar before. */
 export interface Side {
   values: Float64Array;
   over: Float64Array | null;

@@ -9,7 +9,7 @@ export interface NibSize {
 }
 
 /** Shares of a bar's slot. */
-const SHARE = { body: 0.74, wick: 0.2, ticks: 0.9, crowded: 0.8, dot: 0.7 };
+const SHARE = { body: 0.74, wick: 0.2, ticks: 0.9, crowded: 0.85, dot: 0.7 };
 /** Under this many pixels a bar, a body cannot stand out from its wick. */
 const CROWDED_PIXELS = 3;
 const DOT_POINTS = { least: 1.3, most: 4 };
@@ -22,7 +22,11 @@ export function nibSizes(
   'worklet';
   const crowded = barPixels < CROWDED_PIXELS;
   const wick = Math.round(
-    clamp(barPixels * (crowded ? SHARE.crowded : SHARE.wick), 1, pixelRatio),
+    clamp(
+      crowded ? Math.ceil(barPixels * SHARE.crowded) : barPixels * SHARE.wick,
+      1,
+      pixelRatio,
+    ),
   );
   const widestApart = Math.floor((barPixels - 1 - wick) / 2);
   const shoulder = crowded
@@ -35,7 +39,7 @@ export function nibSizes(
   );
   return {
     wick: { width: wick, height: 0, shift: 0 },
-    body: { width: body, height: wick, shift: 0 },
+    body: { width: body, height: Math.round(pixelRatio), shift: 0 },
     column: { width: body, height: 0, shift: 0 },
     hollow: { width: body - 2 * wick, height: 0, shift: 0 },
     openTick: { width: tick + wick, height: wick, shift: -tick / 2 },

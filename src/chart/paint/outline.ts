@@ -24,9 +24,13 @@ export function heightsOf(
   const heights = [];
   for (let slot = start; slot < end; slot++) {
     const value = values ? values[slot] : 0;
-    const otherSide =
-      side !== null &&
-      side.values[slot] >= (side.over ? side.over[slot] : 0) !== side.rising;
+    let otherSide = false;
+    if (side) {
+      const gain = side.values[slot] - (side.over ? side.over[slot] : 0);
+      const falling =
+        gain === 0 ? side.values[slot] < side.values[slot - 1] : gain < 0;
+      otherSide = falling === side.rising;
+    }
     if (value === undefined || otherSide || (log && value <= 0)) {
       heights.push(NaN);
     } else {

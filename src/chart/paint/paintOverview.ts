@@ -82,21 +82,23 @@ export function paintOverview(
   const firstDay =
     scene.series.day[clamp(span.start, 0, scene.series.day.length - 1)];
   const year = String(Math.floor(monthOf(firstDay) / 12));
-  const plate = {
-    x: 0,
-    y: INSET,
-    width: textWidth(studio, year) + 2 * INSET,
-    height: LINE_HEIGHT,
-  };
-  paintPlate(canvas, studio, plate, tint(colors.surface, OPACITY.plate));
-  write(
-    canvas,
-    studio,
-    year,
-    INSET,
-    INSET + LINE_HEIGHT / 2,
-    colors.secondaryText,
-  );
+  const width = textWidth(studio, year) + 2 * INSET;
+  if (window.x >= width) {
+    paintPlate(
+      canvas,
+      studio,
+      { x: 0, y: INSET, width, height: LINE_HEIGHT },
+      tint(colors.surface, OPACITY.plate),
+    );
+    write(
+      canvas,
+      studio,
+      year,
+      INSET,
+      INSET + LINE_HEIGHT / 2,
+      colors.secondaryText,
+    );
+  }
 
   paintPlate(
     canvas,

@@ -3,6 +3,7 @@ import { paintDrawings } from '../drawings/paintDrawings';
 import { barInFocus, type Pane, type StagedEngine } from '../engine/state';
 import { dateTicks } from '../scales/dateTicks';
 import { dateLabel, priceLabel, valueLabel } from '../scales/labels';
+import { changeAt } from '../scales/readout';
 import { valueAt, yOfValue } from '../scales/valueScale';
 import { xOfSlot } from '../view/viewport';
 import { paintDateAxis, paintValueAxis, paneTicks, type Tag } from './axes';
@@ -24,7 +25,7 @@ function paintLastPrice(frame: Frame, pane: Pane, focus: number): Tag {
   const y = yOfValue(pane.scale, close);
   const hasBodies = chartType === 'candle' || chartType === 'ohlc';
   const bodyColor =
-    close >= series.open[last] ? theme.colors.upText : theme.colors.downText;
+    changeAt(series, last) < 0 ? theme.colors.downText : theme.colors.upText;
   const color = hasBodies ? bodyColor : theme.colors.accentStrong;
   ruleAcross(frame, y, 'dotted', color);
   if (!hasBodies) {

@@ -10,8 +10,8 @@ import { xOfSlot, type Viewport } from '../view/viewport';
 import { MONTH_NAMES } from './labels';
 
 const COMFORTABLE_GAP = 40;
-/** Wider than the widest label, a year. */
-const SMALLEST_GAP = 32;
+/** Room for a character of a label, and a little between labels. */
+const CHARACTER_WIDTH = 8.5;
 /** History this much sparser than its compression suggests is spaced by its own dates. */
 const SPARSE = 1.5;
 
@@ -84,7 +84,11 @@ export function dateTicks(
     candidates.forEach(tick => {
       if (
         tick.rank === rank &&
-        ticks.every(other => Math.abs(other.x - tick.x) >= SMALLEST_GAP)
+        ticks.every(
+          other =>
+            Math.abs(other.x - tick.x) >=
+            ((other.text.length + tick.text.length) * CHARACTER_WIDTH) / 2,
+        )
       ) {
         ticks.push(tick);
       }

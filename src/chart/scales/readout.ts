@@ -8,6 +8,12 @@ export interface ReadoutCell {
   figure: string;
 }
 
+/** In percent, from the close before. */
+export function changeAt({ open, close }: PriceSeries, bar: number): number {
+  'worklet';
+  return (close[bar] / (bar > 0 ? close[bar - 1] : open[bar]) - 1) * 100;
+}
+
 /** A bar in words: its date over its change from the bar before, then its prices and volume. */
 export function readBar(
   series: PriceSeries,
@@ -16,8 +22,7 @@ export function readBar(
 ): { change: number; cells: ReadoutCell[] } {
   'worklet';
   const close = series.close[bar];
-  const change =
-    (close / (bar > 0 ? series.close[bar - 1] : series.open[bar]) - 1) * 100;
+  const change = changeAt(series, bar);
   const price = (heading: string, column: Float64Array): ReadoutCell => ({
     heading,
     figure: valueLabel(column[bar], 'price', close, symbol),
