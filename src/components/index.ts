@@ -7,7 +7,7 @@ export { DateField } from './fields/DateField';
 export { Field } from './fields/Field';
 export { FormTextField } from './fields/FormTextField';
 export { TextField } from './fields/TextField';
-export { Glyph, Icon, type IconName } from './Icon';
+export { Icon, type IconName } from './Icon';
 export { AddButton, IconButton } from './IconButton';
 export { KitProvider } from './KitProvider';
 export { Notice } from './Notice';

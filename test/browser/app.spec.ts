@@ -107,3 +107,15 @@ test("a field's error stays in view in the room that a keyboard leaves", async (
   await phone.button('Save').tap();
   await expect(phone.text(/^1,250 could mean/)).toBeInViewport({ ratio: 1 });
 });
+
+test('an open sheet stays on screen when the phone turns', async ({
+  phone,
+  page,
+}) => {
+  await phone.open('/chart/AAPL');
+  await phone.button('Chart type').tap();
+  const lastRow = page.getByRole('switch', { name: 'Log scale' });
+  await expect(lastRow).toBeInViewport({ ratio: 0.9 });
+  await phone.rotate();
+  await expect(lastRow).toBeInViewport({ ratio: 0.9 });
+});

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 import { RISE, SCRIM_OPACITY, sheetStyles } from '../styles/Sheet.styles';
@@ -50,6 +50,18 @@ export function SheetSurface({ leaving, onDismiss, onGone, children }: Props) {
     return false;
   });
 
+  // The library places the panel only when its size changes, which in a rotation comes before it
+  // learns the screen's new height. The grip's smaller margin in landscape changes the size again.
+  const [landscape, setLandscape] = useState(false);
+  const screen = (
+    <View
+      style={styles.screen}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setLandscape(layout.width > layout.height)
+      }
+    />
+  );
+
   return (
     <ActionSheet
       ref={sheet}
@@ -62,7 +74,8 @@ export function SheetSurface({ leaving, onDismiss, onGone, children }: Props) {
       defaultOverlayOpacity={SCRIM_OPACITY}
       backdropProps={{ accessible: false, tabIndex: -1 }}
       containerStyle={styles.panel}
-      indicatorStyle={styles.grip}
+      indicatorStyle={[styles.grip, landscape && styles.landscapeGrip]}
+      ExtraOverlayComponent={screen}
       testIDs={{ sheet: 'sheet', backdrop: 'sheet-backdrop' }}
     >
       <View

@@ -32,6 +32,8 @@ export const sheetStyles = ({ colors, radius, shadow, space }: Theme) =>
       marginBottom: 0,
       backgroundColor: colors.outline,
     },
+    landscapeGrip: { marginTop: space.xs },
+    screen: { position: 'absolute', inset: 0, pointerEvents: 'none' },
     content: { flexShrink: 1 },
     leaving: { pointerEvents: 'none' },
     tall: { height: TALLEST },
