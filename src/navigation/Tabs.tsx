@@ -5,11 +5,13 @@ import {
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, useStyles, useTheme, type IconName } from '../components';
+import { useAppSelector } from '../hooks/useStore';
 import { AlertsScreen } from '../screens/Alerts/AlertsScreen';
 import { NewsScreen } from '../screens/News/NewsScreen';
 import { PortfolioScreen } from '../screens/Portfolio/PortfolioScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { WatchScreen } from '../screens/Watch/WatchScreen';
+import { selectAccount } from '../store/account/selectors';
 import { guardScreen } from './components/CrashBoundary';
 import {
   PILL,
@@ -19,6 +21,11 @@ import {
 import type { TabRoutes } from './types';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
+
+const SIGN_IN_AGAIN: BottomTabNavigationOptions = {
+  tabBarBadge: '!',
+  tabBarAccessibilityLabel: 'Settings, sign in again',
+};
 
 function TabPill({ name, focused }: { name: IconName; focused: boolean }) {
   const styles = useStyles(navigationStyles);
@@ -39,6 +46,9 @@ export function Tabs() {
   const { colors } = useTheme();
   const styles = useStyles(navigationStyles);
   const { bottom } = useSafeAreaInsets();
+  const expired = useAppSelector(
+    state => selectAccount(state).session === 'expired',
+  );
   return (
     <Tab.Navigator
       screenLayout={guardScreen}
@@ -76,7 +86,7 @@ export function Tabs() {
       <Tab.Screen
         name="Settings"
         component={SettingsScreen}
-        options={withIcon('cog-outline')}
+        options={{ ...withIcon('cog-outline'), ...(expired && SIGN_IN_AGAIN) }}
       />
     </Tab.Navigator>
   );

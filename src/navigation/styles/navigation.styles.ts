@@ -1,4 +1,3 @@
-import { DarkTheme, DefaultTheme } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import type { Theme } from '../../theme';
 
@@ -26,12 +25,12 @@ export const navigationTheme = ({ dark, colors, font }: Theme) => {
   return {
     dark,
     colors: {
-      ...(dark ? DarkTheme : DefaultTheme).colors,
       primary: colors.accentStrong,
       background: colors.page,
       card: colors.surface,
       text: colors.text,
       border: colors.border,
+      notification: colors.downText,
     },
     fonts: {
       regular: face(font.regular),
