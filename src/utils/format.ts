@@ -55,7 +55,7 @@ function write(value: Figure, decimals: number, dressing?: Dressing): string {
   return (/[1-9]/.test(digits) ? sign : '') + prefix + digits + suffix;
 }
 
-/** The places that a price of this size needs. Give the symbol, since a currency pair takes more. */
+/** The places that a price of this size needs. Give the symbol, since currency pairs and London shares take more. */
 export function priceDecimals(price: Figure, symbol = ''): number {
   'worklet';
   const size = Math.abs(price ?? 0);
@@ -63,7 +63,8 @@ export function priceDecimals(price: Figure, symbol = ''): number {
     const leadingZeros = -Math.floor(Math.log10(size)) - 1;
     return Math.min(MOST_DECIMALS, leadingZeros + SMALL_PRICE_DIGITS);
   }
-  if (isCurrencyPair(symbol)) {
+  // London prices are shown in pounds, but move in fractions of a penny.
+  if (isCurrencyPair(symbol) || symbol.endsWith('.L')) {
     return size < LARGE_RATE ? 4 : 3;
   }
   return 2;

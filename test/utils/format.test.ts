@@ -23,6 +23,7 @@ test.each([
   [0.00421, '', '0.004210'],
   [0, '', '0.00'],
   [1.08449, 'EUR/USD', '1.0845'],
+  [1.6718, 'BARC.L', '1.6718'],
   [151.2344, 'USD/JPY', '151.234'],
 ])('the price %d of %s reads %s', (price, symbol, text) => {
   expect(formatPrice(price, priceDecimals(price, symbol))).toBe(text);
