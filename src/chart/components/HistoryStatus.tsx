@@ -57,21 +57,26 @@ export const HistoryStatus = memo(
     });
 
     return (
-      <Animated.View style={[styles.status, { width }, place]}>
-        <View style={styles.statusWords}>
+      <View style={[{ width }, edge !== 'failed' && styles.untouchable]}>
+        <Animated.View style={[styles.status, place]}>
           {icon ? (
             <Icon name={icon} />
           ) : (
             <ActivityIndicator color={colors.accent} aria-label={text} />
           )}
-          <AppText variant="caption" color="secondaryText" align="center">
+          <AppText
+            variant="caption"
+            color="secondaryText"
+            align="center"
+            style={styles.statusText}
+          >
             {text}
           </AppText>
-        </View>
-        {edge === 'failed' && (
-          <Button label="Retry" kind="tinted" onPress={onRetry} />
-        )}
-      </Animated.View>
+          {edge === 'failed' && (
+            <Button label="Retry" kind="tinted" onPress={onRetry} />
+          )}
+        </Animated.View>
+      </View>
     );
   },
 );

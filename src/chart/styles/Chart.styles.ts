@@ -18,20 +18,14 @@ export const chartStyles = ({
     readout: { height: READOUT_HEIGHT, alignSelf: 'stretch' },
     overview: { flex: 1, height: touchTarget },
     touchArea: { position: 'absolute' },
-    overlay: { position: 'absolute', pointerEvents: 'box-none' },
-    status: {
-      flex: 1,
-      alignItems: 'center',
+    overlay: {
+      position: 'absolute',
       justifyContent: 'center',
-      gap: space.sm,
       pointerEvents: 'box-none',
     },
-    statusWords: {
-      alignItems: 'center',
-      gap: space.xs,
-      maxWidth: STATUS_TEXT_WIDTH,
-      pointerEvents: 'none',
-    },
+    status: { alignItems: 'center', gap: space.xs },
+    statusText: { maxWidth: STATUS_TEXT_WIDTH },
+    untouchable: { pointerEvents: 'none' },
     buttons: {
       position: 'absolute',
       bottom: 0,

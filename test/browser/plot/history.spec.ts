@@ -69,6 +69,14 @@ test('the left edge offers Retry after a failure, and hard swipes stop at both e
   await swipe(10, 150, 335);
   await plot.expectLabel(new RegExp(`${dateAt(0)} to ${dateAt(59)}`));
   await expect(phone.text('Start of history')).toBeVisible();
+  const notice = await pointIn(phone.text('Start of history'));
+  await phone.touch.stroke(
+    [notice],
+    [{ ...notice, x: notice.x - plot.box.width / 10 }],
+    2,
+  );
+  await plot.letGo();
+  await plot.expectLabel(new RegExp(`${dateAt(0)} to ${dateAt(69)}`));
   await swipe(10, 320, 20);
   await plot.expectLabel(new RegExp(`${dateAt(-60)} to ${dateAt(-1)}`));
 });
