@@ -138,7 +138,7 @@ test('a London price typed in pence is questioned', async ({
   await backend.controls.setPrice({ symbol: 'BARC.L', price: 220 });
   await phone.open('/portfolio');
   await addThroughSearch(phone, 'BARC.L');
-  await expect(phone.text('Last £2.20')).toBeVisible();
+  await expect(phone.text('Last £2.2000')).toBeVisible();
   await enter(phone, 'Buy', { Quantity: '100', Price: '200' });
   await phone.button(/^200 pence/).tap();
   await expectFigures(phone, 'Total value: £220.00', 'Cost: £200.00');
