@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { createServer } from 'node:net';
 import { z } from 'zod';
 import { startPreview } from './browser/serve/startPreview';
 import { startDevBackend } from './server/startDevBackend';
@@ -13,17 +15,22 @@ const port = (name: string, usual: number) => {
     .default(usual);
 };
 
-const settingsSchema = z.object({
-  WEB_PORT: port('WEB_PORT', 8080),
-  PORT: port('PORT', 3000),
-  BACKEND_HOST: z.string().optional(),
-  MARKET_FILES: z.string().optional(),
-  MARKET_DATA_URL: z
-    .url('MARKET_DATA_URL must be an address such as https://example.com.')
-    .optional(),
-  MARKET_DATA_KEY: z.string().optional(),
-  DATABASE_URL: z.string().optional(),
-});
+const settingsSchema = z
+  .object({
+    WEB_PORT: port('WEB_PORT', 8080),
+    PORT: port('PORT', 3000),
+    BACKEND_HOST: z.string().optional(),
+    MARKET_FILES: z.string().optional(),
+    MARKET_DATA_URL: z
+      .url('MARKET_DATA_URL must be an address such as https://example.com.')
+      .optional(),
+    MARKET_DATA_KEY: z.string().optional(),
+    DATABASE_URL: z.string().optional(),
+  })
+  .refine(
+    ({ WEB_PORT, PORT }) => WEB_PORT !== PORT,
+    'WEB_PORT and PORT must differ.',
+  );
 
 function readSettings() {
   const given = Object.entries(process.env).filter(([, value]) => value);
@@ -34,17 +41,24 @@ function readSettings() {
   return settings.data;
 }
 
-const explainTakenPort =
-  (setting: string) => (error: { code?: string; port?: number }) => {
+/** Tried first, because webpack's server throws about a taken port where nothing can catch it. */
+async function refuseTakenPort(setting: string, number: number) {
+  const probe = createServer().listen(number, '127.0.0.1');
+  await once(probe, 'listening').catch(error => {
     throw error.code === 'EADDRINUSE'
       ? new Error(
-          `Port ${error.port} is taken: stop what is using it, or set ${setting} to another.`,
+          `Port ${number} is taken: stop what is using it, or set ${setting} to another.`,
         )
       : error;
-  };
+  });
+  await once(probe.close(), 'close');
+}
 
 async function start() {
   const settings = readSettings();
+  await refuseTakenPort('WEB_PORT', settings.WEB_PORT);
+  await refuseTakenPort('PORT', settings.PORT);
+
   const marketDataUrl =
     settings.MARKET_DATA_URL ??
     (await startSampleSource({ port: 0, files: settings.MARKET_FILES })).url;
@@ -55,7 +69,7 @@ async function start() {
     marketDataKey: settings.MARKET_DATA_KEY,
     databaseUrl: settings.DATABASE_URL,
     print: console.log,
-  }).catch(explainTakenPort('PORT'));
+  });
 
   const accounts = settings.DATABASE_URL ? 'PostgreSQL' : 'memory';
   console.log(
@@ -65,7 +79,7 @@ async function start() {
     port: settings.WEB_PORT,
     backendUrl: backend.url,
     sampleData: !settings.MARKET_DATA_URL,
-  }).catch(explainTakenPort('WEB_PORT'));
+  });
   console.log(`Longwick is ready at ${address}`);
 }
 

@@ -11,17 +11,30 @@ function startDev(settings) {
   return { status, stderr };
 }
 
-test('a taken port is one plain sentence', async () => {
-  const squatter = createServer().listen(0, '127.0.0.1').unref();
-  await once(squatter, 'listening');
-  const { port } = squatter.address();
+async function takePort() {
+  const server = createServer().listen(0, '127.0.0.1').unref();
+  await once(server, 'listening');
+  return {
+    port: server.address().port,
+    release: () => once(server.close(), 'close'),
+  };
+}
 
-  expect(startDev({ PORT: port })).toEqual({
-    status: 1,
-    stderr: `Port ${port} is taken: stop what is using it, or set PORT to another.\n`,
-  });
-  squatter.close();
-});
+test.each(['WEB_PORT', 'PORT'])(
+  'a taken %s is one plain sentence',
+  async setting => {
+    const [taken, free] = [await takePort(), await takePort()];
+    await free.release();
+
+    expect(
+      startDev({ WEB_PORT: free.port, PORT: free.port, [setting]: taken.port }),
+    ).toEqual({
+      status: 1,
+      stderr: `Port ${taken.port} is taken: stop what is using it, or set ${setting} to another.\n`,
+    });
+    await taken.release();
+  },
+);
 
 test('a port that is no number is named', () => {
   expect(startDev({ WEB_PORT: 'eighty' })).toEqual({
