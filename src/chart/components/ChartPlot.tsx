@@ -28,7 +28,7 @@ export function ChartPlot({ chart }: { chart: Chart }) {
   const { options, scene, rest, link, resize } = chart.parts;
   const styles = useStyles(chartStyles);
   const gesture = useFingers(link, TOUCHES);
-  const focus = scene && describeBar(scene, rest);
+  const focus = scene && rest && describeBar(scene, rest);
 
   return (
     <View style={styles.plot} onLayout={onSize(resize)}>

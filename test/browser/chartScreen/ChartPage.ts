@@ -2,6 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 import { selectLive } from '../../../src/store/records/selectors';
 import { themes, type Ink } from '../../../src/theme';
 import { expect, type Phone, type Point } from '../support';
+import { traceColour } from '../support/traceColour';
 
 /** The Chart screen, as someone with a finger and eyes uses it. */
 export class ChartPage {
@@ -51,13 +52,10 @@ export class ChartPage {
     return selectLive(state, kind);
   }
 
-  /** Where the plot shows an ink: the mean height in each column that has it, from the left. */
+  /** Where the plot shows an ink. */
   async trace(ink: Ink): Promise<Point[]> {
     const clip = (await this.plot.boundingBox())!;
-    const png = (await this.page.screenshot({ clip })).toString('base64');
-    const rgb = [...Buffer.from(themes.light.inks[ink].slice(1), 'hex')];
-    const points = await this.page.evaluate(findColour, { png, rgb });
-    return points.map(({ x, y }) => ({ x: clip.x + x, y: clip.y + y }));
+    return traceColour(this.page, clip, themes.light.inks[ink]);
   }
 
   /** Waits for a line in that ink to be painted and to hold still. */
@@ -71,31 +69,4 @@ export class ChartPage {
     }).toPass({ intervals: [0] });
     return points;
   }
-}
-
-/** Runs in the page, which can decode a PNG. */
-async function findColour({ png, rgb }: { png: string; rgb: number[] }) {
-  const TOLERANCE = 45;
-  const image = new Image();
-  image.src = `data:image/png;base64,${png}`;
-  await image.decode();
-  const { width, height } = image;
-  const context = new OffscreenCanvas(width, height).getContext('2d')!;
-  context.drawImage(image, 0, 0);
-  const { data } = context.getImageData(0, 0, width, height);
-  const points = [];
-  for (let x = 0; x < width; x++) {
-    let [total, count] = [0, 0];
-    for (let y = 0; y < height; y++) {
-      const at = 4 * (y * width + x);
-      if (rgb.every((part, k) => Math.abs(data[at + k] - part) < TOLERANCE)) {
-        total += y;
-        count++;
-      }
-    }
-    if (count > 0) {
-      points.push({ x, y: total / count });
-    }
-  }
-  return points;
 }

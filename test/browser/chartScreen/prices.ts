@@ -1,37 +1,25 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import {
-  toCalendarDate,
-  toDayNumber,
-  weekdayOf,
-} from '../../../src/contract/calendar';
+import { weekdays } from '../../chart/support/bars';
 
 function weekdayBars(
   count: number,
   lastDate: string,
   closeAt: (index: number) => number,
 ) {
-  const days = Array.from(
-    { length: 2 * count },
-    (_, back) => toDayNumber(lastDate) - back,
-  );
   const price = (index: number) => Number(closeAt(index).toFixed(2));
-  return days
-    .filter(day => weekdayOf(day) < 5)
-    .slice(0, count)
-    .reverse()
-    .map((day, index) => {
-      const [open, close] = [price(index - 1), price(index)];
-      const [high, low] = [Math.max(open, close), Math.min(open, close)];
-      return {
-        date: toCalendarDate(day),
-        open,
-        high,
-        low,
-        close,
-        volume: 1000,
-      };
-    });
+  return weekdays(count, lastDate).map((date, index) => {
+    const [open, close] = [price(index - 1), price(index)];
+    const [high, low] = [Math.max(open, close), Math.min(open, close)];
+    return {
+      date,
+      open,
+      high,
+      low,
+      close,
+      volume: 1000,
+    };
+  });
 }
 
 /** Repeats every 20 bars, so the price scale is the same wherever the view is. */

@@ -1,6 +1,7 @@
 import { themes } from '../../../src/theme';
 import { runsWhere } from '../../chart/support/runs';
 import { expect } from '../support';
+import { traceColour } from '../support/traceColour';
 
 const ROW = 0.35;
 
@@ -51,16 +52,8 @@ export class Plot {
   async fallingCandles() {
     const { page } = this.phone;
     const clip = { ...this.at(0)[0], width: this.box.width, height: 1 };
-    const png = await page.screenshot({ clip });
-    const rgba = await page.evaluate(async bytes => {
-      const image = await createImageBitmap(new Blob([Uint8Array.from(bytes)]));
-      const context = new OffscreenCanvas(image.width, 1).getContext('2d');
-      context.drawImage(image, 0, 0);
-      return Array.from(context.getImageData(0, 0, image.width, 1).data);
-    }, Array.from(png));
-    const red = Buffer.from(themes.light.colors.down.slice(1), 'hex');
-    const isRed = x =>
-      red.every((part, index) => Math.abs(rgba[x * 4 + index] - part) < 40);
+    const red = await traceColour(page, clip, themes.light.colors.down);
+    const isRed = x => red.some(point => point.x === clip.x + x);
     return runsWhere(clip.width, isRed).map(([x, width]) => x + width / 2);
   }
 
