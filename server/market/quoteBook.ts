@@ -3,6 +3,7 @@ import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import {
   currencySchema,
+  isOutdated,
   quoteSchema,
   symbolSchema,
   type Quote,
@@ -41,7 +42,11 @@ export interface QuoteBook {
   unitOf(symbol: string): Promise<string | undefined>;
 }
 
-function judge(row: unknown, held?: Quote): Pick<Entry, 'quote' | 'fault'> {
+function judge(
+  row: unknown,
+  held: Quote | undefined,
+  now: number,
+): Pick<Entry, 'quote' | 'fault'> {
   const { data: sent, error } = quoteSchema.safeParse(row);
   if (error) {
     const unpriced = unpricedSchema.safeParse(row).success;
@@ -50,7 +55,7 @@ function judge(row: unknown, held?: Quote): Pick<Entry, 'quote' | 'fault'> {
       fault: unpriced ? undefined : describeFault(error, 'row'),
     };
   }
-  if (held && Date.parse(sent.quotedAt) < Date.parse(held.quotedAt)) {
+  if (held && isOutdated(sent, held, now)) {
     return { quote: held };
   }
   return { quote: isPence(sent.currency) ? quoteInPounds(sent) : sent };
@@ -72,7 +77,7 @@ export function createQuoteBook(
       const row = bySymbol.get(symbol);
       entries.set(symbol, {
         askedAt: now(),
-        ...judge(row, held?.quote),
+        ...judge(row, held?.quote, now()),
         unit: row?.currency ?? held?.unit,
       });
     }

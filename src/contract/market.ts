@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { calendarDateSchema } from './calendar';
+import { calendarDateSchema, DAY_MS } from './calendar';
 
 export const BARS_PER_PAGE = 1000;
 export const SYMBOLS_PER_REQUEST = 500;
@@ -57,6 +57,12 @@ export const quoteSchema = listingSchema.extend({
   tradingDate: calendarDateSchema.nullish(),
 });
 export type Quote = z.infer<typeof quoteSchema>;
+
+/** A held quote that is dated far ahead is a slip at the source, and must not shut out the true ones. */
+export function isOutdated(reply: Quote, held: Quote, now: number): boolean {
+  const heldAt = Date.parse(held.quotedAt);
+  return Date.parse(reply.quotedAt) < heldAt && heldAt < now + DAY_MS;
+}
 
 export const barSchema = z.object({
   date: calendarDateSchema,

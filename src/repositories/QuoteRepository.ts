@@ -1,6 +1,5 @@
 import { shallowEqual } from 'react-redux';
-import { DAY_MS } from '../contract/calendar';
-import type { Quote } from '../contract/market';
+import { isOutdated, type Quote } from '../contract/market';
 import type { MarketApi } from '../services/marketApi';
 import type { Clock } from '../services/types';
 import type { CacheFiles } from './cache/CacheFiles';
@@ -12,12 +11,6 @@ const SPARE_QUOTES = 200;
 export interface FreshQuotes {
   quotes: Quote[];
   fetchedAt: number;
-}
-
-/** A held quote that is dated far ahead is a slip at the source, and must not shut out the true ones. */
-function isOutdated(reply: Quote, held: Quote, now: number): boolean {
-  const heldAt = Date.parse(held.quotedAt);
-  return Date.parse(reply.quotedAt) < heldAt && heldAt < now + DAY_MS;
 }
 
 export class QuoteRepository {

@@ -49,6 +49,16 @@ test.each([
   expect(source.calls).toHaveLength(2);
 });
 
+test('a quote dated years ahead does not shut out the true ones', async () => {
+  const { relay, source, clock } = openRelay({
+    quoteRows: [quoteRow('AAPL', { quotedAt: '2042-05-01T15:00:00Z' })],
+  });
+  await relay.quotes(['AAPL']);
+  source.quoteRows = [quoteRow('AAPL', { lastPrice: 120 })];
+  clock.time += 60_000;
+  expect(await relay.quotes(['AAPL'])).toEqual(source.quoteRows);
+});
+
 describe('London prices', () => {
   const days = [
     {

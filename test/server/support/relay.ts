@@ -3,7 +3,7 @@ import { createScriptedSource } from './scriptedSource';
 
 export function openRelay(script) {
   const source = createScriptedSource(script);
-  const clock = { time: 1 };
+  const clock = { time: Date.parse('2024-05-01T15:00:00Z') };
   return { source, clock, relay: createRelay(source, () => clock.time) };
 }
 
