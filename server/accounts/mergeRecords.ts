@@ -64,7 +64,8 @@ export async function mergeRecords(
 ): Promise<Merged> {
   const before = held.usage;
   // A revision from the future was given by a database that has since been restored.
-  const from = since === null || since > before.revision ? 0 : since;
+  const restored = since !== null && since > before.revision;
+  const from = since === null || restored ? 0 : since;
   const changes =
     from < before.revision
       ? await held.changedSince(
@@ -95,7 +96,8 @@ export async function mergeRecords(
     );
   }
   const reached = changes.at(-1)?.revision ?? before.revision;
-  const more = reached < before.revision;
+  // The sender learns of a restore from the lower revision, so its own writes must not raise it yet.
+  const more = reached < (restored ? usage : before).revision;
   return {
     rows: changes.filter(row => !winners.has(row.id)).concat(winning),
     revision: more ? reached : usage.revision,

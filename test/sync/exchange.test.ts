@@ -178,18 +178,25 @@ test('a kind from a newer release is kept for when the app is updated', async ()
   ]);
 });
 
-test('a server that has gone back to a backup is sent everything again', async () => {
-  const phone = await signedInPhone(createServer());
-  phone.save(list('a'), list('b'));
-  await phone.sync();
+test.each([
+  ['no edit is', []],
+  ['as many edits as it lost are', ['c', 'd']],
+])(
+  'a server that has gone back to a backup is sent everything again, when %s waiting',
+  async (_waiting, added) => {
+    const phone = await signedInPhone(createServer());
+    phone.save(list('a'), list('b'));
+    await phone.sync();
 
-  const restored = createServer();
-  const { token } = await restored.accounts.signIn(
-    INVESTOR,
-    await restored.codeFor(INVESTOR),
-  );
-  phone.link.server = restored;
-  phone.services.knobs.token.set(token);
-  await phone.sync();
-  expect(await restored.liveIds(INVESTOR)).toEqual(['a', 'b']);
-});
+    const restored = createServer();
+    const { token } = await restored.accounts.signIn(
+      INVESTOR,
+      await restored.codeFor(INVESTOR),
+    );
+    phone.link.server = restored;
+    phone.services.knobs.token.set(token);
+    phone.save(...added.map(id => list(id)));
+    await phone.sync();
+    expect(await restored.liveIds(INVESTOR)).toEqual(['a', 'b', ...added]);
+  },
+);
