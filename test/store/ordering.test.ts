@@ -32,6 +32,20 @@ test.each([
   ]);
 });
 
+test.each([
+  [-1, 1],
+  [3, 0],
+  [0, -1],
+  [0, 3],
+])(
+  'a drag from %i to %i, in a list that a sync has shortened, saves nothing',
+  (from, to) => {
+    expect(positionsAfterMove(rowsAt([1024, 2048, 3072]), from, to)).toEqual(
+      [],
+    );
+  },
+);
+
 test('a row lands where it is dropped, among tied positions too', () => {
   fc.assert(
     fc.property(

@@ -26,7 +26,8 @@ export function positionsAfterMove<Row extends Positioned>(
   from: number,
   to: number,
 ): Row[] {
-  if (from === to) {
+  // A sync can remove rows while one is being dragged.
+  if (from === to || !rows[from] || !rows[to]) {
     return [];
   }
   const order = rows.filter((_row, index) => index !== from);
