@@ -6,6 +6,9 @@ import {
   signOut,
 } from '../../src/store/account/session';
 import { SessionEnded } from '../../src/store/account/withToken';
+import { quotesFetched } from '../../src/store/market/quotesSlice';
+import { selectKnownSymbols } from '../../src/store/portfolio';
+import { quoteOf } from '../alerts/support';
 import { item, list } from '../store/drafts';
 import { atEachOperation } from '../store/faultyKeyValue';
 import {
@@ -67,6 +70,17 @@ test('the token is in the keychain only, and signing out revokes it and keeps th
   expect(phone.listNames()).toEqual(['synced', 'unsent']);
   expect(selectOtherOwner(phone.state(), PARTNER)).toBe(INVESTOR);
   expect(selectOtherOwner(phone.state(), INVESTOR)).toBeNull();
+});
+
+test('symbols that were set aside are not offered to the next account', async () => {
+  phone.save(item('synced', 'AAPL'), item('synced', 'KO'));
+  const quotes = ['AAPL', 'KO', 'MSFT'].map(symbol => quoteOf({ symbol }));
+  phone.dispatch(quotesFetched({ quotes, fetchedAt: 0 }));
+  await switchTo(PARTNER);
+  phone.save(item('banks', 'KO'));
+  expect(selectKnownSymbols(phone.state())).toEqual(['KO', 'MSFT']);
+  await switchTo(INVESTOR);
+  expect(selectKnownSymbols(phone.state())).toEqual(['AAPL', 'KO', 'MSFT']);
 });
 
 test('signing out works offline', async () => {

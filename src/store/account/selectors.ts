@@ -1,3 +1,5 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { allRecords } from '../records/table';
 import type { RootState } from '../types';
 import type { AccountState } from './accountSlice';
 import { visibleRecords } from './handOver';
@@ -16,3 +18,13 @@ export function selectOtherOwner(
     ? owner.email
     : null;
 }
+
+/** Symbols in the records that other accounts have set aside on this phone. */
+export const selectShelvedSymbols = createSelector(
+  [(state: RootState) => state.shelf],
+  shelf =>
+    Object.values(shelf)
+      .flatMap(allRecords)
+      .map(({ data }) => data.symbol)
+      .filter(symbol => typeof symbol === 'string'),
+);

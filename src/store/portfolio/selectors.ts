@@ -1,7 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
+import difference from 'lodash/difference';
 import union from 'lodash/union';
 import type { Held } from '../../ledger';
 import type { Portfolio } from '../../types';
+import { selectShelvedSymbols } from '../account/selectors';
 import { selectQuotedSymbols, selectQuotes } from '../market/selectors';
 import { byPosition, nextPosition, positionId, selectLive } from '../records';
 import type { RootState } from '../types';
@@ -45,8 +47,9 @@ export const selectPositions = createSelector(
   },
 );
 
-/** Every symbol that the phone can name without a search. */
+/** Every symbol that the phone can name without a search. Cached quotes must not give away what another account follows. */
 export const selectKnownSymbols = createSelector(
-  [selectQuotedSymbols, selectQuotes],
-  (followed, quotes) => union(followed, Object.keys(quotes)).sort(),
+  [selectQuotedSymbols, selectQuotes, selectShelvedSymbols],
+  (followed, quotes, shelved) =>
+    union(followed, difference(Object.keys(quotes), shelved)).sort(),
 );
