@@ -2,6 +2,7 @@ import { createRoot } from 'react-dom/client';
 import App from '../../App';
 import { runBackgroundCheck } from '../../src/store/alerts/runBackgroundCheck';
 import { openStore } from '../../src/store/openStore';
+import { preventBrowserFlings } from './preventBrowserFlings';
 import { createRemote } from './remote';
 import { createBrowserServices } from './services';
 import { NotificationToast } from './standIns/NotificationToast';
@@ -14,6 +15,7 @@ export function runApp(root: HTMLElement): void {
   services.background.register(() => runBackgroundCheck(handle));
   window.longwick = createRemote(knobs, services, handle);
 
+  preventBrowserFlings();
   createRoot(root).render(
     <>
       <App services={services} handle={handle} />
