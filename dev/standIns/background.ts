@@ -1,6 +1,6 @@
 import type { BackgroundChecks } from '../../src/services/types';
 
-export interface ManualBackgroundChecks extends BackgroundChecks {
+interface ManualBackgroundChecks extends BackgroundChecks {
   /** Wakes the registered task, as the system would. */
   run(): Promise<void>;
 }

@@ -2,7 +2,7 @@ import type { Billing, BillingStatus } from '../../src/services/types';
 import type { Cell } from '../../src/utils/createCell';
 
 /** `refuses` fails a purchase or restore; `unreachable` fails a status check too. */
-export type StoreMood = 'sells' | 'cancels' | 'refuses' | 'unreachable';
+type StoreMood = 'sells' | 'cancels' | 'refuses' | 'unreachable';
 
 export interface BillingKnobs {
   premium: Cell<boolean>;

@@ -3,7 +3,7 @@ import type { FileEntry, FileStore } from '../../src/services/types';
 type Eventually<T> = T | Promise<T>;
 
 /** Text by whole path. A `Map` is one. */
-export interface FileTable {
+interface FileTable {
   get(path: string): Eventually<string | undefined>;
   set(path: string, text: string): unknown;
   delete(path: string): unknown;

@@ -14,7 +14,7 @@ export interface NotifierKnobs {
   systemSettingsVisits: Cell<number>;
 }
 
-export interface RecordingNotifier extends Notifier {
+interface RecordingNotifier extends Notifier {
   tap(symbol: string): void;
 }
 

@@ -39,10 +39,6 @@ function createTestClock() {
   };
 }
 
-export function backendAt(url: string): Backend {
-  return { url, fetch: (address, init) => fetch(address, init) };
-}
-
 const NO_BACKEND: Backend = {
   url: 'https://backend.invalid',
   fetch: () => Promise.reject(new TypeError('Network request failed')),

@@ -1,7 +1,8 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
+import { localDate } from '../../utils/formatDate';
 import type { DateChooserProps } from '../types';
-import { pickedDate, pickerRange } from './pickerDates';
+import { pickerRange } from './pickerRange';
 
 /** The library's component would reset its dialog whenever a parent rendered with new callbacks. */
 export function AndroidDateChooser({
@@ -17,7 +18,7 @@ export function AndroidDateChooser({
     DateTimePickerAndroid.open({
       ...pickerRange({ value, latest }),
       mode: 'date',
-      onValueChange: (_event, instant) => choose(pickedDate(instant)),
+      onValueChange: (_event, instant) => choose(localDate(instant.getTime())),
       onDismiss: () => dismiss(),
       onError: () => dismiss(),
     });

@@ -1,8 +1,9 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { Button, Modal, View } from 'react-native';
+import { localDate } from '../../utils/formatDate';
 import type { DateChooserProps } from '../types';
-import { pickedDate, pickerRange } from './pickerDates';
+import { pickerRange } from './pickerRange';
 import { styles } from './styles/IosDateChooser.styles';
 
 /** iOS's picker is a bare view that reports every turn of a month, so it gets a sheet and a Done button. */
@@ -25,7 +26,9 @@ export function IosDateChooser({
           {...pickerRange({ value: date, latest })}
           mode="date"
           display="inline"
-          onValueChange={(_event, instant) => setDate(pickedDate(instant))}
+          onValueChange={(_event, instant) =>
+            setDate(localDate(instant.getTime()))
+          }
         />
       </View>
     </Modal>

@@ -1,5 +1,4 @@
 import moment from 'moment';
-import type { CalendarDate } from '../../contract/calendar';
 import type { DateChooserProps } from '../types';
 
 /** The system's pickers deal in instants, and show them in the phone's time zone. */
@@ -14,8 +13,4 @@ export function pickerRange({
     value: moment(value).toDate(),
     maximumDate: moment(latest).endOf('day').toDate(),
   };
-}
-
-export function pickedDate(instant: Date): CalendarDate {
-  return moment(instant).format(moment.HTML5_FMT.DATE);
 }
