@@ -1,39 +1,11 @@
-import { isCurrencyPair, type Quote } from '../../contract/market';
+import type { Quote } from '../../contract/market';
 import type { LocalNotification } from '../../services/types';
 import type { CurrencyDisplay, PriceAlert } from '../../types';
-import {
-  formatMoney,
-  formatPercent,
-  formatPrice,
-  formatQuantity,
-  priceDecimals,
-} from '../../utils/format';
+import { formatPercent, formatQuantity } from '../../utils/format';
+import { priceText, writePrice } from '../../utils/formatQuote';
 import type { AlertRule } from './rules';
 
-/** How a symbol's prices are written. The currency is unknown until it has a quote. */
-interface PriceStyle {
-  symbol: string;
-  currency: string | undefined;
-  display: CurrencyDisplay;
-}
-
-function writePrice(
-  price: number,
-  { symbol, currency, display }: PriceStyle,
-  fewestDecimals = 0,
-): string {
-  const decimals = Math.max(priceDecimals(price, symbol), fewestDecimals);
-  return currency && !isCurrencyPair(symbol)
-    ? formatMoney(price, currency, display, { decimals })
-    : formatPrice(price, decimals);
-}
-
-export function describeLastPrice(
-  quote: Quote,
-  display: CurrencyDisplay,
-): string {
-  return writePrice(quote.lastPrice, { ...quote, display });
-}
+export { priceText as describeLastPrice };
 
 /** `Price above $190.00`, `Day change beyond ±2.5%`. It keeps every digit that was typed. */
 export function describeRule(
@@ -55,7 +27,7 @@ export function notificationFor(
   quote: Quote,
   display: CurrencyDisplay,
 ): LocalNotification {
-  const price = describeLastPrice(quote, display);
+  const price = priceText(quote, display);
   return {
     id: alert.id,
     symbol: alert.symbol,
