@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { calendarDateSchema, DAY_MS } from './calendar';
+import { calendarDateSchema, DAY_MS, type CalendarDate } from './calendar';
 
 export const BARS_PER_PAGE = 1000;
 export const SYMBOLS_PER_REQUEST = 500;
@@ -64,15 +64,15 @@ export function isOutdated(reply: Quote, held: Quote, now: number): boolean {
   return Date.parse(reply.quotedAt) < heldAt && heldAt < now + DAY_MS;
 }
 
-export const barSchema = z.object({
-  date: calendarDateSchema,
-  open: z.number().positive(),
-  high: z.number().positive(),
-  low: z.number().positive(),
-  close: z.number().positive(),
-  volume: z.number().nonnegative().nullable(),
-});
-export type Bar = z.infer<typeof barSchema>;
+/** Its prices are above 0. A volume that is unknown, as a pair's is, is null. */
+export type Bar = {
+  date: CalendarDate;
+  open: number;
+  high: number;
+  low: number;
+  close: number;
+  volume: number | null;
+};
 
 export const newsItemSchema = z.object({
   id: z.string(),

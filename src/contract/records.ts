@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { calendarDateSchema, compressionSchema } from './calendar';
 import { currencySchema, marketSchema, symbolSchema } from './market';
 
-export const MAX_NAME_LENGTH = 40;
-export const MAX_NOTE_LENGTH = 2000;
+const MAX_NAME_LENGTH = 40;
+const MAX_NOTE_LENGTH = 2000;
 
 export const CHART_TYPES = ['line', 'area', 'candle', 'ohlc'] as const;
 export type ChartType = (typeof CHART_TYPES)[number];
@@ -125,14 +125,3 @@ export const RECORD_KINDS = Object.keys(recordDataSchemas) as RecordKind[];
 export type RecordData<K extends RecordKind> = z.infer<
   (typeof recordDataSchemas)[K]
 >;
-
-/** A user record as it is stored and synced. A delete sets `deletedAt`. */
-export type UserRecord<K extends RecordKind = RecordKind> = {
-  [Kind in K]: {
-    kind: Kind;
-    id: string;
-    updatedAt: string;
-    deletedAt: string | null;
-    data: RecordData<Kind>;
-  };
-}[K];

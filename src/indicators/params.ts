@@ -23,7 +23,7 @@ export interface ParamRule {
   fixedOn?: Partial<Record<Compression, number>>;
 }
 
-export type ParamRules = Record<string, ParamRule>;
+type ParamRules = Record<string, ParamRule>;
 
 export function barCount(
   label: string,

@@ -13,7 +13,7 @@ const FIGURES = [
   'dividends',
   'dayChange',
 ] as const;
-export type FigureName = (typeof FIGURES)[number];
+type FigureName = (typeof FIGURES)[number];
 
 export interface Total {
   /** Null when no part of it is known. */

@@ -30,7 +30,7 @@ type BookSummary = Pick<
   'quantity' | 'averagePrice' | 'unrealized'
 >;
 
-export interface HoldingSummary extends Record<Side, BookSummary | null> {
+interface HoldingSummary extends Record<Side, BookSummary | null> {
   realized: number;
   dividends: number;
   /** Null when shares are open and there is no price. */

@@ -8,6 +8,7 @@ import {
 } from '../services/callBackend';
 import type { Services } from '../services/types';
 import type { Unsubscribe } from '../types';
+import { stopAll } from '../utils/stopAll';
 import { Observable } from './Observable';
 
 export type ConnectionState =
@@ -51,7 +52,7 @@ export class Connection extends Observable<ConnectionState> {
     ];
     awaitPauseEnd();
     this.restorePause();
-    return () => stops.forEach(stop => stop());
+    return stopAll(stops);
   }
 
   /**

@@ -1,5 +1,6 @@
 import type { Signal } from '../services/types';
 import type { Unsubscribe } from '../types';
+import { stopAll } from '../utils/stopAll';
 import type { Connection } from './Connection';
 
 const REFRESH_MS = 60_000;
@@ -60,5 +61,5 @@ export function keepFresh(
     rest,
   ];
   run();
-  return () => stops.forEach(stop => stop());
+  return stopAll(stops);
 }

@@ -1,4 +1,5 @@
 import type { Unsubscribe } from '../types';
+import { stopAll } from '../utils/stopAll';
 import { startAlerts } from './alerts/startAlerts';
 import { startMarket } from './market/startMarket';
 import { startSaving } from './persistence/saving';
@@ -16,5 +17,5 @@ export const startApp = (): AppThunk<Unsubscribe> => dispatch => {
     dispatch(startPremium()),
     dispatch(startSync()),
   ];
-  return () => stops.forEach(stop => stop());
+  return stopAll(stops);
 };

@@ -7,7 +7,7 @@ import type { Piece, Runs } from './run';
 
 export const BARS_ROOT = 'bars';
 
-export interface BarIndex {
+interface BarIndex {
   usedAt: number;
   runs: Runs;
 }

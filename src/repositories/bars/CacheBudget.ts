@@ -7,7 +7,7 @@ import { BarFolder, BARS_ROOT } from './BarFolder';
 
 export const BAR_CACHE_BYTES = 100_000_000;
 
-export interface FolderUse {
+interface FolderUse {
   path: string;
   bytes: number;
   /** Read from the index only once something has to go. */

@@ -1,5 +1,6 @@
 import difference from 'lodash/difference';
 import type { Unsubscribe } from '../../types';
+import { stopAll } from '../../utils/stopAll';
 import { addAppListener } from '../listeners';
 import type { AppThunk, RootState } from '../types';
 import { connectionChanged } from './connectionSlice';
@@ -82,5 +83,5 @@ export const startMarket = (): AppThunk<Unsubscribe> => dispatch => {
   const stops = [followConnection, followQuotes, followBars].flatMap(follow =>
     dispatch(follow),
   );
-  return () => stops.forEach(stop => stop());
+  return stopAll(stops);
 };

@@ -11,7 +11,7 @@ import type { Snapshot } from './sections';
 import { createSnapshotStore } from './snapshotStore';
 import { UnreadableData } from './UnreadableData';
 
-export interface GuardedStorage extends Storage {
+interface GuardedStorage extends Storage {
   /** Reads, parses and migrates the saved state. Until this succeeds every write is refused. */
   open(): Promise<void>;
   /** Waits for writes under way, and tries a failed one again. Rejects if the newest state is not stored. */

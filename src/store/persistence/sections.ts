@@ -2,7 +2,7 @@
 export type Snapshot = Record<string, unknown>;
 
 /** Steps into a snapshot: a number is an array's index, and a string an object's key. */
-export type Path = (string | number)[];
+type Path = (string | number)[];
 
 /** A part of a snapshot that is written whole, and only when it has changed. */
 export interface Section {

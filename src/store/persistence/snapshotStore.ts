@@ -16,7 +16,7 @@ import {
 } from './sections';
 import { UnreadableData } from './UnreadableData';
 
-export interface SnapshotStore {
+interface SnapshotStore {
   /** Null when nothing was ever saved. */
   read(): Promise<{ version: number; snapshot: Snapshot } | null>;
   /** Call it once at a time. Failed or killed, it leaves the whole old snapshot or the whole new one. */

@@ -23,7 +23,7 @@ import { createPortfolio } from './portfolios';
 
 export const FIRST_PORTFOLIO_NAME = 'My portfolio';
 
-export interface TransactionDraft
+interface TransactionDraft
   extends Omit<RecordData<'transaction'>, 'portfolioId' | 'createdAt'> {
   /** Of the transaction that it replaces. */
   id?: string;

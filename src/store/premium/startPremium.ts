@@ -1,4 +1,5 @@
 import type { Unsubscribe } from '../../types';
+import { stopAll } from '../../utils/stopAll';
 import type { AppThunk } from '../types';
 import { refreshPremium } from './purchases';
 
@@ -10,5 +11,5 @@ export const startPremium =
     const stops = [services.visible, services.online].map(signal =>
       signal.subscribe(on => on && dispatch(refreshPremium())),
     );
-    return () => stops.forEach(stop => stop());
+    return stopAll(stops);
   };

@@ -5,7 +5,7 @@ const EDIT_DELAY_MS = 1500;
 const FIRST_RETRY_MS = 4000;
 const LONGEST_RETRY_MS = 5 * 60_000;
 
-export interface Scheduler {
+interface Scheduler {
   /** Runs at once, or straight after the run that is under way. */
   now(): void;
   /** Runs shortly, unless a run or a retry is already due. */

@@ -1,6 +1,7 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { Refusal, Unreachable } from '../../services/callBackend';
 import type { Unsubscribe } from '../../types';
+import { stopAll } from '../../utils/stopAll';
 import { signedIn } from '../account/accountSlice';
 import { describeFailure } from '../account/describeFailure';
 import { discardToken } from '../account/session';
@@ -78,5 +79,5 @@ export const startSync =
       ),
     ];
     scheduler.now();
-    return () => stops.forEach(stop => stop());
+    return stopAll(stops);
   };

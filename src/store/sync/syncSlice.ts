@@ -5,7 +5,7 @@ import {
 } from '@reduxjs/toolkit';
 import { signedIn } from '../account/accountSlice';
 
-export interface SyncState {
+interface SyncState {
   running: boolean;
   /** Why the last try failed, or null if it went through. */
   problem: string | null;

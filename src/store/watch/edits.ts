@@ -14,7 +14,7 @@ import {
 import type { AppThunk } from '../types';
 import { selectIsInList, selectItems, selectLists } from './selectors';
 
-export type AddOutcome = 'added' | 'duplicate' | 'full' | 'offline' | 'noList';
+type AddOutcome = 'added' | 'duplicate' | 'full' | 'offline' | 'noList';
 
 /** Adds a list at the end, shows it on Watch, and returns its id. */
 export const createList =
