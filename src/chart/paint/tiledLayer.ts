@@ -79,6 +79,7 @@ export function tileView(
   nib: Size,
 ): void {
   'worklet';
+  const firstSlot = Math.floor(Math.max(0, view.right - view.count - 1));
   if (!stillServes(tiled.cut, scale, nib)) {
     keepTiles(tiled, []);
     const pad = {
@@ -89,14 +90,13 @@ export function tileView(
       origin: scale.low,
       unit: scale.high - scale.low,
       log: scale.log,
-      phase: 0,
+      // Starting at the view's edge takes the fewest tiles.
+      phase: firstSlot,
       pad,
     };
   }
   const { layer, tiles, cut } = tiled;
-  const first = Math.floor(
-    (Math.max(0, view.right - view.count - 1) - cut.phase) / TILE_SLOTS,
-  );
+  const first = Math.floor((firstSlot - cut.phase) / TILE_SLOTS);
   const last = Math.floor(
     (Math.min(layer.values.length - 1, view.right) - cut.phase) / TILE_SLOTS,
   );
