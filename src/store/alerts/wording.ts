@@ -5,8 +5,6 @@ import { formatPercent, formatQuantity } from '../../utils/format';
 import { priceText, writePrice } from '../../utils/formatQuote';
 import type { AlertRule } from './rules';
 
-export { priceText as describeLastPrice };
-
 /** `Price above $190.00`, `Day change beyond ±2.5%`. It keeps every digit that was typed. */
 export function describeRule(
   { symbol, condition, value }: AlertRule,

@@ -1,9 +1,9 @@
 import { AppText, ChangeFigure } from '../../../components';
 import type { Quote } from '../../../contract/market';
 import { useAppSelector } from '../../../hooks/useStore';
-import { describeLastPrice } from '../../../store/alerts/wording';
 import { selectSettings } from '../../../store/settings';
 import { formatPercent } from '../../../utils/format';
+import { priceText } from '../../../utils/formatQuote';
 
 export function LastPrice({ quote }: { quote: Quote | undefined }) {
   const { currencyDisplay } = useAppSelector(selectSettings);
@@ -11,7 +11,7 @@ export function LastPrice({ quote }: { quote: Quote | undefined }) {
     <AppText variant="small" color="secondaryText">
       {quote ? (
         <>
-          Last {describeLastPrice(quote, currencyDisplay)}
+          Last {priceText(quote, currencyDisplay)}
           {' · '}
           <ChangeFigure variant="small">
             {formatPercent(quote.changePct)}

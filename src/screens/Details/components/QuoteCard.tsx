@@ -12,7 +12,7 @@ import { useAppSelector } from '../../../hooks/useStore';
 import { useTimeText } from '../../../hooks/useTimeText';
 import { selectSettings } from '../../../store/settings';
 import { formatInstant } from '../../../utils/formatDate';
-import { changeText, priceText } from '../../shared/quoteText';
+import { changeText, priceText } from '../../../utils/formatQuote';
 import { figuresOf, hasDayFigures, type Figure } from '../helpers';
 import { detailsStyles } from '../styles/Details.styles';
 

@@ -15,7 +15,7 @@ import { selectSettings } from '../../../store/settings';
 import type { RootState } from '../../../store/types';
 import type { WatchItem } from '../../../types';
 import { NO_VALUE } from '../../../utils/format';
-import { changeText, priceText } from '../../shared/quoteText';
+import { changeText, priceText } from '../../../utils/formatQuote';
 import { watchStyles } from '../styles/Watch.styles';
 
 const UNQUOTED = { name: 'No price yet', price: NO_VALUE, change: '' };
