@@ -9,7 +9,6 @@ import { answerError } from '../../server/http/answerError';
 import { listen } from '../../server/http/listen';
 import { logRequests } from '../../server/http/logRequests';
 import { createPostgresAccountStore } from '../../server/repositories/postgresAccountStore';
-import { allowPreview } from './allowPreview';
 import { createControlledRelay, type MarketControls } from './controlledRelay';
 import { controlRoute } from './controlRoute';
 import { createMailbox, type MailedCode } from './mailbox';
@@ -87,7 +86,6 @@ export async function startDevBackend({
   });
 
   const app = express().set('etag', false);
-  app.use(allowPreview);
   app.use('/dev', logRequests(logger));
   app.get('/dev/state', (_request, response) => {
     response.json(state());
