@@ -16,7 +16,7 @@ import {
 const USUAL_FRAME_MS = 16;
 
 /** Moves, paints and reports one frame. True when another must follow. */
-function runFrame(engine: StagedEngine, ms: number): boolean {
+function runFrame(engine: StagedEngine, now: number, ms: number): boolean {
   'worklet';
   const { stage } = engine;
   pursueGoal(engine);
@@ -46,23 +46,25 @@ function runFrame(engine: StagedEngine, ms: number): boolean {
       fitScale(pane, view, ms),
     );
     engine.changed = engine.motion !== null || easing.length > 0;
+    engine.paintedAt = now;
     publishPictures(engine);
     askForBars(engine);
   }
-  const moving = engine.motion !== null || engine.host.now() < engine.busyUntil;
+  const moving = engine.motion !== null || now < engine.busyUntil;
   if (!moving && !engine.touch && !engine.scrub) {
     reportRest(engine);
   }
-  return moving || waiting || engine.changed;
+  return moving || waiting || engine.paintedAt !== null;
 }
 
 /** Asks for a frame. However many changes come first, they are painted once, and an idle chart paints nothing. */
 export function wake(engine: Engine, when: 'soon' | 'nextFrame'): void {
   'worklet';
-  if (engine.changed) {
+  const frameIsDue = engine.changed || engine.paintedAt !== null;
+  engine.changed = true;
+  if (frameIsDue) {
     return;
   }
-  engine.changed = true;
   const loop = ++engine.loop;
   const tick = (): void => {
     if (loop !== engine.loop) {
@@ -70,14 +72,14 @@ export function wake(engine: Engine, when: 'soon' | 'nextFrame'): void {
     }
     const now = engine.host.now();
     const ms =
-      engine.lastFrameAt === null ? USUAL_FRAME_MS : now - engine.lastFrameAt;
+      engine.paintedAt === null ? USUAL_FRAME_MS : now - engine.paintedAt;
+    engine.paintedAt = null;
     if (!isStaged(engine)) {
       engine.changed = false;
       publishBlanks(engine);
-    } else if (runFrame(engine, ms)) {
+    } else if (runFrame(engine, now, ms)) {
       engine.host.nextFrame(tick);
     }
-    engine.lastFrameAt = engine.changed ? now : null;
   };
   engine.host[when](tick);
 }

@@ -142,8 +142,8 @@ export interface Engine {
   changed: boolean;
   /** Numbers each run of frames. A newer run ends an older one that was only waiting. */
   loop: number;
-  /** When the last frame ran, while frames follow each other. */
-  lastFrameAt: number | null;
+  /** When the last frame ran, if it painted. Another then always follows, so no frame paints twice. */
+  paintedAt: number | null;
   /** A wheel has no last event, so the view counts as moving until this time. */
   busyUntil: number;
   told: { bars: number; rest: string };
@@ -173,7 +173,7 @@ export function createEngine(host: Host): Engine {
     pictures: { plot: [], readout: [], overview: [] },
     changed: false,
     loop: 0,
-    lastFrameAt: null,
+    paintedAt: null,
     busyUntil: 0,
     told: { bars: 0, rest: '' },
   };
