@@ -72,6 +72,7 @@ export function ChartDesk({ symbol, look }: Props) {
     <View style={styles.screen}>
       <ChartHeader
         symbol={symbol}
+        series={history.stale ? null : series}
         readout={landscape && <ChartReadout chart={chart} onAppBar />}
       />
       <View style={[styles.body, { marginLeft: left, marginRight: right }]}>
