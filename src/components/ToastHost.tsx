@@ -1,5 +1,5 @@
 import { useCallback, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo, Platform, useWindowDimensions } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { createRequiredContext } from '../utils/createRequiredContext';
 import { feedbackStyles } from './styles/feedback.styles';
@@ -23,6 +23,8 @@ export { useToast };
 /** Shows one brief message at a time. It outlives the screen that asked for it. */
 export function ToastHost({ children }: { children: ReactNode }) {
   const styles = useStyles(feedbackStyles);
+  const { width, height } = useWindowDimensions();
+  const landscape = width > height;
   const [toast, setToast] = useState<Toast | null>(null);
 
   const show = useCallback<ShowToast>((message, action) => {
@@ -51,8 +53,10 @@ export function ToastHost({ children }: { children: ReactNode }) {
           }
           onDismiss={() => setToast(now => (now === toast ? null : now))}
           pointerEvents={toast.action ? 'box-none' : 'none'}
-          wrapperStyle={styles.toastPlace}
-          style={styles.toast}
+          wrapperStyle={
+            landscape ? styles.toastPlaceLandscape : styles.toastPlace
+          }
+          style={[styles.toast, landscape && styles.toastLandscape]}
         >
           {toast.message}
         </Snackbar>

@@ -5,6 +5,7 @@ import { ADD_BUTTON_CLEARANCE } from './Button.styles';
 const BADGE = 72;
 const MESSAGE_WIDTH = 300;
 const ACTION_WIDTH = 160;
+const LANDSCAPE_TOAST_WIDTH = 360;
 /** The most that lies under an add button, which a toast must not cover. */
 const TABS_AND_BANNER = 100;
 
@@ -24,6 +25,12 @@ export const feedbackStyles = ({
     },
     warning: { backgroundColor: colors.noticeTint },
     info: { backgroundColor: colors.accentTint },
+    quiet: { boxShadow: `inset 0 0 0 1px ${colors.border}` },
+    tag: {
+      flexShrink: 1,
+      paddingHorizontal: space.xs + space.xs / 2,
+      borderRadius: radius.sm,
+    },
     inset: { borderRadius: radius.md },
     noticeText: { flex: 1, padding: space.sm },
     noticeAction: { paddingHorizontal: space.sm },
@@ -54,6 +61,9 @@ export const feedbackStyles = ({
     statusAction: { marginTop: space.md, minWidth: ACTION_WIDTH },
     toastPlace: { bottom: TABS_AND_BANNER + ADD_BUTTON_CLEARANCE },
     toast: { marginHorizontal: space.md, borderRadius: radius.md },
+    // In landscape only the chart's toolbar lies under it.
+    toastPlaceLandscape: { bottom: touchTarget },
+    toastLandscape: { alignSelf: 'center', width: LANDSCAPE_TOAST_WIDTH },
     toastAction: { minHeight: touchTarget, paddingHorizontal: space.sm },
     toastActionLabel: {
       fontFamily: font.bold,
