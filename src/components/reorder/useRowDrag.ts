@@ -133,7 +133,7 @@ export function useRowDrag<T>(
   const drop = useStableCallback((canceled: boolean) => {
     const held = live.drag;
     show(null);
-    if (held && !canceled) {
+    if (held && !canceled && keys.includes(held.key)) {
       onMove(keys.indexOf(held.key), landing(held));
     }
   });
