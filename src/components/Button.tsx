@@ -11,7 +11,6 @@ const KINDS = {
   outlined: { mode: 'outlined', fill: undefined, text: 'accentStrong' },
   text: { mode: 'text', fill: undefined, text: 'accentStrong' },
   danger: { mode: 'contained', fill: 'downText', text: 'onAccent' },
-  dangerOutlined: { mode: 'outlined', fill: undefined, text: 'downText' },
 } as const;
 
 interface Props {

@@ -34,7 +34,13 @@ export function EmptyView({ icon, title, message, action }: EmptyViewProps) {
           {message}
         </AppText>
       ) : null}
-      {action && <Button {...action} style={styles.statusAction} />}
+      {action && (
+        <Button
+          label={action.label}
+          onPress={action.onPress}
+          style={styles.statusAction}
+        />
+      )}
     </ScrollView>
   );
 }

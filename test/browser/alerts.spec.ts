@@ -105,8 +105,8 @@ test('the form explains bad input, and edits and deletes an alert', async ({
   await expect(rows(page)).toContainText(/Active.*Day change beyond ±12\.5%/);
 
   await phone.button(/Day change beyond/).tap();
-  await phone.button('Delete').tap();
   await phone.button('Delete alert').tap();
+  await phone.button('Delete').tap();
   await expect(phone.text('Set your first alert')).toBeVisible();
 });
 

@@ -79,7 +79,7 @@ test('a sheet closes by a swipe, and rises again if reopened while it leaves', a
   page,
 }) => {
   await phone.open();
-  await phone.seed(listRecords('Tech'));
+  await phone.seed(listRecords('Tech', ['AAPL']));
   await phone.button('Sort').tap();
   const leaving = await page.getByTestId('sheet').elementHandle();
   await phone.button('Close').evaluate(async (close: HTMLElement) => {

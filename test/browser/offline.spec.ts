@@ -250,7 +250,7 @@ test('Keep offline can be cancelled, resumes by itself, and is listed in Setting
   await expect(page.getByTestId('storage')).toContainText('1 symbol ·');
   await phone.button('Clear cache').tap();
   await phone.button('Clear').tap();
-  await expect(page.getByTestId('storage')).toContainText('0 symbols');
+  await expect(page.getByTestId('storage')).toContainText('No symbols');
   await phone.open();
   await phone.text('TSLA').first().tap();
   await expect(phone.text(/not saved on this phone/)).toBeVisible();

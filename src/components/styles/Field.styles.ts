@@ -24,6 +24,7 @@ export const fieldStyles = ({
       backgroundColor: colors.surface,
     },
     line: { flexDirection: 'row', alignItems: 'center' },
+    locked: { borderColor: colors.border, backgroundColor: colors.page },
     focused: ring(colors.accentStrong),
     invalid: ring(colors.downText),
     input: {

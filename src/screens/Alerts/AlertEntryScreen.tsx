@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import {
   Button,
   ConfirmSheet,
+  IconButton,
   Page,
   ScrollBody,
   useLeaveGuard,
@@ -59,27 +60,28 @@ export function AlertEntryScreen({
     looksLikePence(rule, quote) ? setDoubted(rule) : save(rule),
   );
 
-  const footer = (
-    <>
-      {editing && (
+  return (
+    <Page
+      title={editing ? 'Edit alert' : 'New alert'}
+      actions={
+        editing && (
+          <IconButton
+            icon="trash-can-outline"
+            label="Delete alert"
+            color="onAppBar"
+            onPress={() => setDeleting(true)}
+          />
+        )
+      }
+      footer={
         <Button
           grow
-          kind="dangerOutlined"
-          label="Delete"
-          onPress={() => setDeleting(true)}
+          label="Save"
+          busy={formState.isSubmitting}
+          onPress={submit}
         />
-      )}
-      <Button
-        grow
-        label="Save"
-        busy={formState.isSubmitting}
-        onPress={submit}
-      />
-    </>
-  );
-
-  return (
-    <Page title={editing ? 'Edit alert' : 'New alert'} footer={footer}>
+      }
+    >
       <PricesNotice symbols={symbols} />
       <ScrollBody>
         <RuleFields control={control} quote={quote} onSubmit={submit} />
@@ -99,9 +101,9 @@ export function AlertEntryScreen({
         destructive
         open={deleting}
         onClose={() => setDeleting(false)}
-        title="Delete this alert?"
+        title="Delete alert?"
         message="To keep it for later, turn it off in the list instead."
-        confirmLabel="Delete alert"
+        confirmLabel="Delete"
         onConfirm={() => {
           dispatch(deleteAlert(id));
           guard.leave();

@@ -17,16 +17,32 @@ import {
   type PositionSort,
 } from '../../store/portfolio';
 import { ConnectionNotice } from '../shared/ConnectionNotice';
+import { COMMON_SORTS } from '../shared/sorts';
 import { KnownSymbolsSheet } from './components/KnownSymbolsSheet';
 import { PortfolioPicker } from './components/PortfolioPicker';
 import { PositionList } from './components/PositionList';
+import { positionCount } from './helpers';
 
 const SORTS: Choice<PositionSort>[] = [
-  { value: 'manual', label: 'Manual', icon: 'drag-horizontal-variant' },
-  { value: 'symbol', label: 'Symbol', icon: 'sort-alphabetical-ascending' },
-  { value: 'value', label: 'Value', icon: 'wallet-outline' },
-  { value: 'profit', label: 'P/L', icon: 'plus-minus-variant' },
-  { value: 'profitPct', label: 'P/L %', icon: 'percent-outline' },
+  ...COMMON_SORTS,
+  {
+    value: 'value',
+    label: 'Value',
+    detail: 'Highest first',
+    icon: 'wallet-outline',
+  },
+  {
+    value: 'profit',
+    label: 'P/L',
+    detail: 'Biggest profit first',
+    icon: 'plus-minus-variant',
+  },
+  {
+    value: 'profitPct',
+    label: 'P/L %',
+    detail: 'Best return first',
+    icon: 'percent-outline',
+  },
 ];
 
 export function PortfolioScreen() {
@@ -54,6 +70,7 @@ export function PortfolioScreen() {
   return (
     <Page
       title={portfolio?.name ?? 'Portfolio'}
+      subtitle={positions && positionCount(positions)}
       picker={{ label: 'Portfolio', onPress: () => setSheet('picker') }}
       actions={
         filled && (

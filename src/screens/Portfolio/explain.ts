@@ -1,7 +1,7 @@
 import type { TransactionType } from '../../contract/records';
 import { TRADES, type Entry, type Problem } from '../../ledger';
 import { formatDate } from '../../utils/formatDate';
-import { counted } from './helpers';
+import { counted } from '../../utils/counted';
 
 const NOUNS: Record<TransactionType, string> = {
   Buy: 'purchase',

@@ -1,6 +1,8 @@
+import upperFirst from 'lodash/upperFirst';
 import type { Choice } from '../../components';
-import type { Side } from '../../ledger';
+import { isClosed, type Held, type Side } from '../../ledger';
 import type { CurrencyDisplay, Portfolio } from '../../types';
+import { counted } from '../../utils/counted';
 import {
   formatMoney,
   formatPercent,
@@ -62,10 +64,10 @@ export function moneyIn(
   };
 }
 
-/** `1 share`, `2.5 shares`, `no shares` */
-export function counted(count: number, noun: string): string {
-  const digits = formatQuantity(count);
-  return `${count === 0 ? 'no' : digits} ${noun}${digits === '1' ? '' : 's'}`;
+/** `3 open positions` */
+export function positionCount(positions: readonly Held[]): string {
+  const open = positions.filter(({ holding }) => !isClosed(holding));
+  return upperFirst(counted(open.length, 'open position'));
 }
 
 export function portfolioChoice({

@@ -1,19 +1,11 @@
+import upperFirst from 'lodash/upperFirst';
 import type { Choice } from '../../components';
 import type { WatchSort } from '../../store/watch';
+import { counted } from '../../utils/counted';
+import { COMMON_SORTS } from '../shared/sorts';
 
 export const SORTS: Choice<WatchSort>[] = [
-  {
-    value: 'manual',
-    label: 'Manual',
-    detail: 'Drag rows into your own order',
-    icon: 'drag-horizontal-variant',
-  },
-  {
-    value: 'symbol',
-    label: 'Symbol',
-    detail: 'A to Z',
-    icon: 'sort-alphabetical-ascending',
-  },
+  ...COMMON_SORTS,
   {
     value: 'changePct',
     label: '% change',
@@ -29,7 +21,7 @@ export const SORTS: Choice<WatchSort>[] = [
 ];
 
 export function symbolCount(count: number): string {
-  return count === 1 ? '1 symbol' : `${count || 'No'} symbols`;
+  return upperFirst(counted(count, 'symbol'));
 }
 
 /** `12 symbols · by price` */

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { AppText, Card, Touchable, useStyles } from '../../components';
+import { AppText, Card, Tag, Touchable, useStyles } from '../../components';
 import type { NewsItem } from '../../contract/market';
 import { useTimeText } from '../../hooks/useTimeText';
 import { formatInstant } from '../../utils/formatDate';
@@ -36,13 +36,7 @@ export function NewsRow({ item }: { item: NewsItem }) {
           </AppText>
         ) : null}
         <View style={styles.byline}>
-          {item.symbol && (
-            <View style={styles.symbol}>
-              <AppText variant="caption" weight="bold" color="accentStrong">
-                {item.symbol}
-              </AppText>
-            </View>
-          )}
+          {item.symbol && <Tag>{item.symbol}</Tag>}
           <AppText
             variant="caption"
             weight="medium"

@@ -39,6 +39,13 @@ test('the summary converts currencies, follows quotes and owns up to gaps', asyn
   await phone.airplaneMode(false);
   await expectFigures(phone, 'Total value: $2,700.00, partial');
   await expect(phone.text(/No price yet for DELISTED/)).toBeVisible();
+
+  // A total too long for the card shrinks, and stays on one line.
+  const { height } = (await phone.text('$2,700.00').boundingBox())!;
+  await phone.page.setViewportSize({ width: 320, height: 568 });
+  await phone.seed([trade('Buy', 'AAPL', 1e10, 100)]);
+  const total = phone.text('$1,200,000,002,700.00');
+  await expect.poll(() => total.boundingBox()).toMatchObject({ height });
 });
 
 test('rows drag, and sorting leaves that order alone', async ({

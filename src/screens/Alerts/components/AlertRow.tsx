@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import {
   AppText,
   Card,
+  Tag,
   Toggle,
   Touchable,
   useStyles,
@@ -16,9 +17,15 @@ import { selectQuote } from '../../../store/market/selectors';
 import { selectSettings } from '../../../store/settings';
 import type { PriceAlert } from '../../../types';
 import { describeState } from '../helpers';
-import { alertRowStyles, STATE_COLORS } from '../styles/AlertRow.styles';
+import { alertRowStyles } from '../styles/AlertRow.styles';
 import type { Arming } from '../useArming';
 import { LastPrice } from './LastPrice';
+
+const TONES = {
+  active: 'info',
+  triggered: 'warning',
+  disabled: 'quiet',
+} as const;
 
 interface Props extends Pick<Arming, 'arm'> {
   alert: PriceAlert;
@@ -46,15 +53,7 @@ export const AlertRow = memo(({ alert, arm }: Props) => {
           <AppText weight="bold" numberOfLines={1} style={styles.symbol}>
             {symbol}
           </AppText>
-          <View style={[styles.badge, styles[alert.state]]}>
-            <AppText
-              variant="caption"
-              weight="medium"
-              color={STATE_COLORS[alert.state]}
-            >
-              {stateText}
-            </AppText>
-          </View>
+          <Tag tone={TONES[alert.state]}>{stateText}</Tag>
         </View>
         <AppText>{rule}</AppText>
         <LastPrice quote={quote} />

@@ -50,6 +50,7 @@ export function DrawingTextSheet({ text, onFinish }: Props) {
         control={control}
         name="text"
         label="Text"
+        placeholder="e.g. Breakout"
         autoFocus
         returnKeyType="done"
         submitBehavior="submit"

@@ -4,6 +4,7 @@ import {
   Card,
   ChangeFigure,
   Divider,
+  LargeFigure,
   useStyles,
 } from '../../../components';
 import type { Quote } from '../../../contract/market';
@@ -25,7 +26,7 @@ function FigureGrid({ figures }: { figures: Figure[] }) {
           <AppText variant="caption" color="secondaryText">
             {label}
           </AppText>
-          <AppText weight="medium">{text}</AppText>
+          <AppText weight="bold">{text}</AppText>
         </View>
       ))}
     </View>
@@ -53,7 +54,7 @@ export function QuoteCard({ quote }: { quote: Quote }) {
             {`As of ${quotedAt}`}
           </AppText>
         </View>
-        <AppText variant="display">{priceText(quote, currencyDisplay)}</AppText>
+        <LargeFigure>{priceText(quote, currencyDisplay)}</LargeFigure>
         <ChangeFigure>{changeText(quote)}</ChangeFigure>
       </View>
       <Divider />

@@ -30,7 +30,7 @@ export function Headlines({ symbols }: { symbols: readonly string[] }) {
       <EmptyView
         icon="cloud-off-outline"
         title="Offline"
-        message="None of this news is saved on the phone. It loads when you are back online."
+        message="This news is not saved on this phone. It will load when you are back online."
       />
     );
   }

@@ -4,10 +4,11 @@ import {
   Card,
   ChangeFigure,
   Divider,
+  LargeFigure,
+  Tag,
   useStyles,
 } from '../../../components';
 import { portfolioStyles } from '../styles/Portfolio.styles';
-import { Tag } from './Tag';
 
 export interface Figure {
   label: string;
@@ -26,7 +27,7 @@ function spoken({ label, text, partial }: Figure) {
 }
 
 function PartialTag({ figure }: { figure: Figure }) {
-  return figure.partial ? <Tag warning>Partial</Tag> : null;
+  return figure.partial ? <Tag tone="warning">Partial</Tag> : null;
 }
 
 function Headline({ main, change }: Record<'main' | 'change', Figure>) {
@@ -40,7 +41,7 @@ function Headline({ main, change }: Record<'main' | 'change', Figure>) {
           </AppText>
           <PartialTag figure={main} />
         </View>
-        <AppText variant="display">{main.text}</AppText>
+        <LargeFigure>{main.text}</LargeFigure>
       </View>
       <View {...spoken(change)} style={styles.line}>
         <ChangeFigure style={styles.words}>{change.text}</ChangeFigure>

@@ -2,11 +2,11 @@ import { View } from 'react-native';
 import {
   AppText,
   ChangeFigure,
+  Tag,
   Touchable,
   useStyles,
 } from '../../../components';
 import { portfolioStyles } from '../styles/Portfolio.styles';
-import { Tag } from './Tag';
 
 interface Props {
   title: string;
@@ -51,7 +51,7 @@ export function FigureRow({
           {title}
         </AppText>
         {tag ? <Tag>{tag}</Tag> : null}
-        {warning ? <Tag warning>{warning}</Tag> : null}
+        {warning ? <Tag tone="warning">{warning}</Tag> : null}
         {amount ? (
           <AppText weight="bold" style={styles.figure}>
             {amount}

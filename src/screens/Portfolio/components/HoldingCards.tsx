@@ -1,7 +1,8 @@
 import { Notice } from '../../../components';
 import { markIn, openBooks, realizedIncome, type Held } from '../../../ledger';
 import { formatQuantity } from '../../../utils/format';
-import { counted, SIDE_LABELS } from '../helpers';
+import { counted } from '../../../utils/counted';
+import { SIDE_LABELS } from '../helpers';
 import { useMoney } from '../useMoney';
 import { useValuationQuotes } from '../useValuationQuotes';
 import { FigureCard, type Figure } from './FigureCard';

@@ -123,6 +123,7 @@ export function PortfolioPicker({ open, onClose, current }: Props) {
         open={creating}
         onClose={() => setCreating(false)}
         title="New portfolio"
+        placeholder="e.g. Retirement"
         submitLabel="Create"
         onSubmit={name => dispatch(createPortfolio({ name, baseCurrency }))}
       >

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import type { Theme } from '../../../theme';
 
-export const portfolioStyles = ({ colors, radius, space }: Theme) =>
+export const portfolioStyles = ({ space }: Theme) =>
   StyleSheet.create({
     fill: { flex: 1 },
     stack: { gap: space.sm },
@@ -32,12 +32,4 @@ export const portfolioStyles = ({ colors, radius, space }: Theme) =>
     },
     words: { flexShrink: 1 },
     figure: { flexShrink: 1, marginLeft: 'auto', textAlign: 'right' },
-
-    tag: {
-      alignSelf: 'center',
-      borderRadius: radius.sm,
-      paddingHorizontal: space.xs + space.xs / 2,
-      backgroundColor: colors.accentTint,
-    },
-    warningTag: { backgroundColor: colors.noticeTint },
   });

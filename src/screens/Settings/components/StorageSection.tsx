@@ -1,3 +1,4 @@
+import upperFirst from 'lodash/upperFirst';
 import { Fragment, useState } from 'react';
 import {
   Card,
@@ -14,6 +15,7 @@ import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { BAR_CACHE_BYTES } from '../../../repositories/bars/CacheBudget';
 import { keepOffline } from '../../../store/market/keepOffline';
 import { selectKeptSymbols } from '../../../store/market/selectors';
+import { counted } from '../../../utils/counted';
 import { NO_VALUE } from '../../../utils/format';
 import { formatBytes } from '../../../utils/formatBytes';
 import { describeKept } from '../../shared/describeKept';
@@ -31,7 +33,7 @@ export function StorageSection() {
   const keptSymbols = useAppSelector(selectKeptSymbols);
   const keptStates = useKeptHistories();
   const [confirming, setConfirming] = useState(false);
-  const symbols = usage?.symbols ?? NO_VALUE;
+  const symbols = usage ? counted(usage.symbols, 'symbol') : NO_VALUE;
 
   return (
     <>
@@ -40,9 +42,9 @@ export function StorageSection() {
         <Row
           icon="chart-line"
           title="Charts"
-          detail={`${symbols} ${
-            symbols === 1 ? 'symbol' : 'symbols'
-          } · up to ${formatBytes(BAR_CACHE_BYTES)}`}
+          detail={`${upperFirst(symbols)} · up to ${formatBytes(
+            BAR_CACHE_BYTES,
+          )}`}
           value={size(usage?.barBytes)}
         />
         {keptSymbols.map(symbol => (
@@ -70,7 +72,7 @@ export function StorageSection() {
         />
         <Divider />
         <Row
-          icon="delete-outline"
+          icon="trash-can-outline"
           title="Clear cache"
           color="downText"
           onPress={() => setConfirming(true)}

@@ -53,12 +53,14 @@ export function ListPage({ list, newList }: Props) {
       subtitle={listSummary(items.length, sort)}
       picker={{ label: 'List', onPress: () => setSheet('lists') }}
       actions={
-        <IconButton
-          icon="sort"
-          label="Sort"
-          color="onAppBar"
-          onPress={() => setSheet('sort')}
-        />
+        items.length > 0 && (
+          <IconButton
+            icon="sort"
+            label="Sort"
+            color="onAppBar"
+            onPress={() => setSheet('sort')}
+          />
+        )
       }
     >
       <PricesNotice symbols={items.map(item => item.symbol)} />
@@ -68,8 +70,8 @@ export function ListPage({ list, newList }: Props) {
         ) : (
           <EmptyView
             icon="chart-line"
-            title="Nothing here yet"
-            message="Tap + to add a stock or a currency pair."
+            title="Add your first symbol"
+            message="Tap + to search for a stock or a currency pair."
           />
         )}
         <AddButton label="Add symbol" onPress={search} />

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import type { Theme } from '../../../theme';
 
-export const newsRowStyles = ({ colors, radius, space }: Theme) =>
+export const newsRowStyles = ({ space }: Theme) =>
   StyleSheet.create({
     content: { padding: space.md, gap: space.xs },
     byline: {
@@ -11,11 +11,6 @@ export const newsRowStyles = ({ colors, radius, space }: Theme) =>
       columnGap: space.sm,
       rowGap: space.xs,
       marginTop: space.xs,
-    },
-    symbol: {
-      paddingHorizontal: space.xs,
-      borderRadius: radius.sm,
-      backgroundColor: colors.accentTint,
     },
     source: { flexShrink: 1 },
   });

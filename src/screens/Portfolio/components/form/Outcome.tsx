@@ -14,7 +14,7 @@ import { formatQuantity, NO_VALUE } from '../../../../utils/format';
 import { entrySchema } from '../../form/entryValues';
 import type { EntryContext } from '../../form/useEntryContext';
 import type { FieldsProps } from '../../form/useEntryForm';
-import { counted } from '../../helpers';
+import { counted } from '../../../../utils/counted';
 import { formStyles } from '../../styles/TransactionForm.styles';
 import { useMoney } from '../../useMoney';
 
