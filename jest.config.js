@@ -6,6 +6,7 @@ module.exports = {
   testMatch: ['**/*.test.ts'],
   // Reading a global through Jest's sandbox is slow, and these are read in tight loops.
   sandboxInjectedGlobals: ['Math', 'Number', 'Array', 'Float32Array'],
+  maxWorkers: '100%',
   testTimeout: 30_000,
   transformIgnorePatterns: [
     `/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`,

@@ -20,7 +20,7 @@ export function chromiumOptions() {
     );
     process.exit(1);
   }
-  // Software WebGL draws the same everywhere, with or without a graphics card.
-  const args = ['--use-angle=swiftshader', '--enable-unsafe-swiftshader'];
+  // Allows software WebGL where there is no graphics card.
+  const args = ['--enable-unsafe-swiftshader'];
   return { executablePath, args };
 }

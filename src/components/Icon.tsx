@@ -7,7 +7,7 @@ import { useTheme } from './ThemeScope';
 
 export type IconName = MaterialDesignIconsIconName;
 
-export const ICON_SIZE = { sm: 18, md: 24, lg: 36 };
+const ICON_SIZE = { sm: 18, md: 24, lg: 36 };
 
 interface GlyphProps {
   name: IconName;

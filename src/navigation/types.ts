@@ -10,7 +10,7 @@ export type TabRoutes = {
 };
 
 /** What Search does with the symbol that is chosen. */
-export type SearchPurpose =
+type SearchPurpose =
   | { purpose: 'list'; listId: string }
   | { purpose: 'transaction'; portfolioId?: string }
   | { purpose: 'alert' };

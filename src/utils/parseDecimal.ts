@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-export type DecimalMark = '.' | ',';
+type DecimalMark = '.' | ',';
 
-export type ParsedDecimal =
+type ParsedDecimal =
   | { ok: true; value: number }
   | { ok: false; message: string };
 

@@ -6,7 +6,7 @@ import { connectionTo } from '../../server/database/connectionTo';
 const SERVER_URL =
   process.env.DATABASE_URL || 'postgres://localhost:5432/postgres';
 
-export interface TestDatabase {
+interface TestDatabase {
   url: string;
   drop(): Promise<void>;
 }

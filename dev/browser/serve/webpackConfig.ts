@@ -79,6 +79,9 @@ export function webpackConfig(build: BrowserBuild): Configuration {
     },
     module: {
       noParse: /canvaskit\.js$/,
+      // A predicate makes each rebuild start afresh. Otherwise webpack can restart one
+      // midway, as when a file is moved, and the HTML plugin then hangs for good.
+      unsafeCache: () => false,
       rules: [
         {
           // React Native packages mix `import` with `require` and omit extensions.

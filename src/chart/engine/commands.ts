@@ -17,7 +17,7 @@ const LONGEST_TRAVEL_PLOTS = 2;
 const NUDGE_REST_MS = 200;
 
 /** Towards older bars or more of them, or towards newer bars or fewer. */
-export type Direction = -1 | 1;
+type Direction = -1 | 1;
 
 /** Where the view is, or where it is already on its way to, so that quick presses add up. */
 function destination(engine: Engine): Viewport {

@@ -79,7 +79,7 @@ export type Message =
 export type Surface = 'plot' | 'readout' | 'overview';
 
 /** The engine's whole view of the world outside it. */
-export interface Host {
+interface Host {
   graphics: Graphics;
   now(): number;
   nextFrame(work: () => void): void;

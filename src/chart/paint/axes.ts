@@ -12,7 +12,7 @@ const TAG_HEIGHT = 18;
 /** Sub-panes are short, so they take fewer ticks for their height. */
 const SUB_PANE_DENSITY = 0.85;
 
-export interface AxisLabel {
+interface AxisLabel {
   y: number;
   text: string;
 }

@@ -7,7 +7,7 @@ import {
   slotOfDay,
 } from '../view/timeline';
 import { xOfSlot, type Viewport } from '../view/viewport';
-import { MONTH_NAMES } from './labels';
+import { SHORT_MONTHS } from './labels';
 
 const COMFORTABLE_GAP = 40;
 /** Room for a character of a label, and a little between labels. */
@@ -41,7 +41,7 @@ function tickAt(series: PriceSeries, slot: number, x: number): DateTick {
     return { x, text: String(year), rank: 'year' };
   }
   return month !== monthBefore
-    ? { x, text: MONTH_NAMES[month % 12], rank: 'month' }
+    ? { x, text: SHORT_MONTHS[month % 12], rank: 'month' }
     : { x, text: String(day - firstDayOfMonth(month) + 1), rank: 'day' };
 }
 

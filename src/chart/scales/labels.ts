@@ -3,7 +3,7 @@ import type { Study } from '../../indicators/study';
 import { formatCompact, formatPrice, priceDecimals } from '../../utils/format';
 import { firstDayOfMonth, monthOf } from '../view/timeline';
 
-export const MONTH_NAMES =
+export const SHORT_MONTHS =
   'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 
 /** Price ticks under this keep their cents. */
@@ -64,6 +64,6 @@ export function dateLabel(day: DayNumber): string {
   'worklet';
   const month = monthOf(day);
   return `${day - firstDayOfMonth(month) + 1} ${
-    MONTH_NAMES[month % 12]
+    SHORT_MONTHS[month % 12]
   } ${Math.floor(month / 12)}`;
 }

@@ -15,7 +15,7 @@ const DECADE_SPLITS = [
 /** Under this ratio of high to low, a log scale is nearly straight. */
 const STRAIGHT_RATIO = 2.5;
 
-export interface ValueTicks {
+interface ValueTicks {
   values: number[];
   /** The distance between neighbours, or null where each has its own size. */
   step: number | null;
