@@ -1,6 +1,7 @@
 import {
   BlendMode,
   ClipOp,
+  createPicture,
   PaintStyle,
   Skia,
   StrokeCap,
@@ -12,7 +13,6 @@ import once from 'lodash/once';
 import { makeMutable, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import { disposeEngine, wake } from './engine/loop';
-import { SURFACES } from './engine/pictures';
 import {
   createEngine,
   isStaged,
@@ -21,7 +21,6 @@ import {
   type StagedEngine,
   type Surface,
 } from './engine/state';
-import { recordPicture } from './paint/recording';
 import type { Graphics } from './paint/studio';
 
 const graphics: Graphics = {
@@ -33,7 +32,7 @@ const graphics: Graphics = {
   BlendMode,
   VertexMode,
 };
-const blankPicture = once(() => recordPicture(graphics, () => {}));
+const blankPicture = once(() => createPicture(() => {}));
 
 type Run<Target> = <Args extends unknown[]>(
   worklet: (engine: Target, ...args: Args) => void,
@@ -71,7 +70,7 @@ export function createLink(hear: (message: Message) => void): Link {
       now: () => performance.now(),
       nextFrame: work => requestAnimationFrame(work),
       soon: work => queueMicrotask(work),
-      show: (surface, picture) => pictures[surface].set(picture),
+      show: (surface, picture) => pictures[surface].set(picture ?? blank),
       showGap: width => gap.set(width),
       tell: message => scheduleOnRN(hear, message),
     });
@@ -79,7 +78,6 @@ export function createLink(hear: (message: Message) => void): Link {
 
   function close(): void {
     'worklet';
-    SURFACES.forEach(surface => pictures[surface].set(blank));
     if (engine.value) {
       disposeEngine(engine.value);
     }

@@ -87,6 +87,7 @@ export function wake(engine: Engine, when: 'soon' | 'nextFrame'): void {
 /** Frees every Skia object. A frame that is still due finds nothing to do. */
 export function disposeEngine(engine: Engine): void {
   'worklet';
+  publishBlanks(engine);
   if (engine.stage) {
     strikeStage(engine.stage);
     closeStudio(engine.stage.studio);

@@ -17,12 +17,12 @@ const PICTURES_KEPT = 2;
 export const SURFACES: Surface[] = ['plot', 'readout', 'overview'];
 
 function publish(
-  engine: Engine,
+  engine: StagedEngine,
   surface: Surface,
   paint: (canvas: SkCanvas) => void,
 ): void {
   'worklet';
-  const picture = recordPicture(engine.host.graphics, paint);
+  const picture = recordPicture(engine.stage.studio, paint);
   const kept = engine.pictures[surface];
   engine.host.show(surface, picture);
   if (kept.push(picture) > PICTURES_KEPT) {
@@ -32,7 +32,7 @@ function publish(
 
 export function publishBlanks(engine: Engine): void {
   'worklet';
-  SURFACES.forEach(surface => publish(engine, surface, () => {}));
+  SURFACES.forEach(surface => engine.host.show(surface, null));
   engine.host.showGap(0);
 }
 

@@ -16,7 +16,7 @@ export function rehearse(
 ): void {
   'worklet';
   const ramp = (from: number): Float64Array =>
-    Float64Array.from({ length: BARS }, (_, bar) => from + bar);
+    Float64Array.from({ length: BARS }, (_, bar) => from + bar / BARS);
   const low = ramp(1);
   const high = ramp(2);
   const study: Study = {
@@ -38,11 +38,11 @@ export function rehearse(
     showGap: ignore,
     tell: ignore,
   });
-  setScene(spare, {
+  const scene: Scene = {
     ...setting,
     series: {
       compression: 'D',
-      day: low,
+      day: low.map((_, bar) => bar),
       open: low,
       high,
       low,
@@ -50,7 +50,10 @@ export function rehearse(
       volume: low,
     },
     studies: [study],
-  });
+  };
+  setScene(spare, scene);
   wake(spare, 'soon');
+  // Again, as when an older page arrives.
+  setScene(spare, scene);
   disposeEngine(spare);
 }

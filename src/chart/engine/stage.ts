@@ -5,7 +5,7 @@ import {
   volumeLayers,
   type Layer,
 } from '../paint/layers';
-import { recordLegend } from '../paint/legend';
+import { setLegend } from '../paint/legend';
 import type { Studio } from '../paint/studio';
 import { inheritTiles, keepTiles, untiled } from '../paint/tiledLayer';
 import type { Band } from '../view/layout';
@@ -28,13 +28,7 @@ function buildPane(
 ): Pane {
   'worklet';
   const traces = studies.flatMap(study => study.traces);
-  const legend = recordLegend(
-    studio,
-    scene,
-    studies,
-    band.top,
-    scene.series.day.length - 1,
-  );
+  const legend = setLegend(studio, scene, studies, scene.series.day.length - 1);
   const top =
     band.top + Math.min(legend.height, band.height * MAX_LEGEND_SHARE);
   return {
@@ -140,9 +134,8 @@ export function inheritOutlines(stage: Stage, before: Stage): void {
 /** Frees the stage's Skia objects. Its studio serves the next one. */
 export function strikeStage(stage: Stage): void {
   'worklet';
-  [...stage.panes, stage.volume].forEach(pane => {
-    pane.layers.forEach(layer => keepTiles(layer, []));
-    pane.legend.picture.dispose();
-  });
+  [...stage.panes, stage.volume].forEach(pane =>
+    pane.layers.forEach(layer => keepTiles(layer, [])),
+  );
   stage.skyline?.path.dispose();
 }

@@ -85,7 +85,8 @@ interface Host {
   nextFrame(work: () => void): void;
   /** Runs `work` once the commands now queued have run. */
   soon(work: () => void): void;
-  show(surface: Surface, picture: SkPicture): void;
+  /** Null leaves the surface blank. */
+  show(surface: Surface, picture: SkPicture | null): void;
   /** How many points of the plot lie empty before the oldest bar. */
   showGap(width: number): void;
   tell(message: Message): void;

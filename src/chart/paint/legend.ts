@@ -1,9 +1,8 @@
-import type { SkCanvas, SkPicture } from '@shopify/react-native-skia';
 import type { Study } from '../../indicators/study';
 import type { Scene } from '../engine/state';
 import { readStudy } from '../scales/readout';
 import { tint } from './colors';
-import { recordPicture } from './recording';
+import type { Frame } from './frame';
 import type { Studio } from './studio';
 import { LINE_HEIGHT, paintPlate, textWidth, write } from './text';
 
@@ -28,7 +27,9 @@ interface Row {
 export interface Legend {
   bar: number;
   height: number;
-  picture: SkPicture;
+  rows: Row[];
+  /** The same for legends that look the same. */
+  key: string;
 }
 
 function wordsOf(
@@ -95,11 +96,9 @@ function setRows(
   return rows;
 }
 
-function paintRows(
-  canvas: SkCanvas,
-  studio: Studio,
-  scene: Scene,
-  rows: Row[],
+export function paintLegend(
+  { canvas, studio, scene }: Frame,
+  { rows }: Legend,
   paneTop: number,
 ): void {
   'worklet';
@@ -126,20 +125,18 @@ function paintRows(
   });
 }
 
-export function recordLegend(
+export function setLegend(
   studio: Studio,
   scene: Scene,
   studies: Study[],
-  paneTop: number,
   bar: number,
 ): Legend {
   'worklet';
   const rows = setRows(studio, scene, studies, bar);
   return {
     bar,
+    rows,
     height: MARGIN.top + rows.length * LINE_HEIGHT,
-    picture: recordPicture(studio.graphics, canvas =>
-      paintRows(canvas, studio, scene, rows, paneTop),
-    ),
+    key: JSON.stringify(rows),
   };
 }

@@ -49,7 +49,7 @@ function stampLayer(
   stamps: Point[],
 ): void {
   'worklet';
-  const picture = (tiled.picture ??= recordPicture(studio.graphics, inner =>
+  const picture = (tiled.picture ??= recordPicture(studio, inner =>
     paintTiles(inner, studio, tiled),
   ));
   const across = at.across * studio.pixelRatio;

@@ -1,5 +1,11 @@
 import type * as SkiaModule from '@shopify/react-native-skia';
-import type { SkFont, SkPaint, SkTypeface } from '@shopify/react-native-skia';
+import type {
+  SkFont,
+  SkPaint,
+  SkPicture,
+  SkPictureRecorder,
+  SkTypeface,
+} from '@shopify/react-native-skia';
 import { LABEL_SIZE } from '../view/layout';
 
 /** The parts of Skia that painting uses. They are handed in, so that Node can paint too. */
@@ -46,6 +52,9 @@ export interface Studio {
   font: SkFont;
   paints: Partial<Record<Brush, Record<string, SkPaint>>>;
   advances: Record<string, number>;
+  /** Those not recording just now. */
+  recorders: SkPictureRecorder[];
+  pictures: Record<string, { key: string; picture: SkPicture }>;
 }
 
 export function openStudio(
@@ -57,12 +66,22 @@ export function openStudio(
   const font = graphics.Skia.Font(typeface, LABEL_SIZE);
   font.setSubpixel(true);
   font.setLinearMetrics(true);
-  return { graphics, pixelRatio, font, paints: {}, advances: {} };
+  return {
+    graphics,
+    pixelRatio,
+    font,
+    paints: {},
+    advances: {},
+    recorders: [],
+    pictures: {},
+  };
 }
 
 export function closeStudio(studio: Studio): void {
   'worklet';
   studio.font.dispose();
+  studio.recorders.forEach(recorder => recorder.dispose());
+  Object.values(studio.pictures).forEach(kept => kept.picture.dispose());
   Object.values(studio.paints).forEach(byColor =>
     Object.values(byColor).forEach(paint => paint.dispose()),
   );

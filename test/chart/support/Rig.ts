@@ -191,10 +191,14 @@ export class Rig {
   labels() {
     const labels = [];
     const canvas = this.graphics.Skia.PictureRecorder().beginRecording();
-    canvas.drawText = (text, x, baseline) => {
-      const [scale, , dx, , , dy] = canvas.getTotalMatrix().get();
+    const { studio } = this.engine.stage;
+    // Kept pictures are recorded afresh, so that their text is seen too.
+    Object.values(studio.pictures).forEach(kept => (kept.key = ''));
+    const spy = jest.spyOn(Object.getPrototypeOf(canvas), 'drawText');
+    spy.mockImplementation(function (text, x, baseline) {
+      const [scale, , dx, , , dy] = this.getTotalMatrix().get();
       const height = 8 * scale;
-      const width = textWidth(this.engine.stage.studio, text) * scale;
+      const width = textWidth(studio, text) * scale;
       labels.push({
         text,
         x: x * scale + dx,
@@ -202,8 +206,9 @@ export class Rig {
         width,
         height,
       });
-    };
+    });
     paintPlot(canvas, this.engine);
+    spy.mockRestore();
     return labels;
   }
 }
