@@ -1,6 +1,6 @@
 import type { ThemeColors } from '../theme';
 import { Icon, type IconName } from './Icon';
-import { buttonStyles } from './styles/Button.styles';
+import { buttonStyles } from './styles/ActionButton.styles';
 import { Touchable, type TouchableProps } from './Touchable';
 import { useStyles } from './useStyles';
 

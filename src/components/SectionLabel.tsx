@@ -1,5 +1,5 @@
 import { AppText } from './AppText';
-import { cardStyles } from './styles/Card.styles';
+import { cardStyles } from './styles/PageCard.styles';
 import { useStyles } from './useStyles';
 
 export function SectionLabel({ children }: { children: string }) {

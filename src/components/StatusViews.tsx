@@ -1,6 +1,6 @@
 import { ActivityIndicator, ScrollView, View } from 'react-native';
 import { AppText } from './AppText';
-import { Button } from './Button';
+import { ActionButton } from './ActionButton';
 import { Icon, type IconName } from './Icon';
 import { feedbackStyles } from './styles/feedback.styles';
 import { useTheme } from './ThemeScope';
@@ -35,7 +35,7 @@ export function EmptyView({ icon, title, message, action }: EmptyViewProps) {
         </AppText>
       ) : null}
       {action && (
-        <Button
+        <ActionButton
           label={action.label}
           onPress={action.onPress}
           style={styles.statusAction}

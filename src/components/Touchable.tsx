@@ -1,7 +1,7 @@
 import { useRef, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { TouchableRipple, type TouchableRippleProps } from 'react-native-paper';
-import { buttonStyles } from './styles/Button.styles';
+import { buttonStyles } from './styles/ActionButton.styles';
 import { useStyles } from './useStyles';
 
 export interface TouchableProps

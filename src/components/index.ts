@@ -1,7 +1,7 @@
 export { AppBar, AppBarTitle, AppWideNotice } from './AppBar';
 export { AppText } from './AppText';
-export { Button } from './Button';
-export { Card, Divider } from './Card';
+export { ActionButton } from './ActionButton';
+export { PageCard, Divider } from './PageCard';
 export { ChangeFigure } from './ChangeFigure';
 export { DateField } from './fields/DateField';
 export { Field } from './fields/Field';
@@ -24,7 +24,7 @@ export { MenuSheet, type MenuAction } from './sheets/MenuSheet';
 export { NameSheet } from './sheets/NameSheet';
 export { Sheet } from './sheets/Sheet';
 export { EmptyView, FailureView, LoadingView } from './StatusViews';
-export { ADD_BUTTON_CLEARANCE } from './styles/Button.styles';
+export { ADD_BUTTON_CLEARANCE } from './styles/ActionButton.styles';
 export { Tag } from './Tag';
 export { ThemeScope, useTheme } from './ThemeScope';
 export { useToast } from './ToastHost';

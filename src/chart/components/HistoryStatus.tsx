@@ -6,7 +6,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import {
   AppText,
-  Button,
+  ActionButton,
   Icon,
   useStyles,
   useTheme,
@@ -73,7 +73,7 @@ export const HistoryStatus = memo(
             {text}
           </AppText>
           {edge === 'failed' && (
-            <Button label="Retry" kind="tinted" onPress={onRetry} />
+            <ActionButton label="Retry" kind="tinted" onPress={onRetry} />
           )}
         </Animated.View>
       </View>

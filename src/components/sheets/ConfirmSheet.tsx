@@ -1,5 +1,5 @@
 import { AppText } from '../AppText';
-import { Button } from '../Button';
+import { ActionButton } from '../ActionButton';
 import { Sheet, type SheetBasics } from './Sheet';
 
 interface Props extends SheetBasics {
@@ -21,13 +21,13 @@ export function ConfirmSheet({
 }: Props) {
   const footer = (
     <>
-      <Button
+      <ActionButton
         grow
         kind="outlined"
         label={cancelLabel}
         onPress={sheet.onClose}
       />
-      <Button
+      <ActionButton
         grow
         kind={destructive ? 'danger' : 'filled'}
         label={confirmLabel}

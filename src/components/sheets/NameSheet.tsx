@@ -3,7 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { nameSchema } from '../../contract/records';
-import { Button } from '../Button';
+import { ActionButton } from '../ActionButton';
 import { FormTextField } from '../fields/FormTextField';
 import { useStableCallback } from '../useStableCallback';
 import { Sheet, type SheetBasics } from './Sheet';
@@ -50,8 +50,13 @@ export function NameSheet({
 
   const footer = (
     <>
-      <Button grow kind="outlined" label="Cancel" onPress={sheet.onClose} />
-      <Button grow label={submitLabel} onPress={submit} />
+      <ActionButton
+        grow
+        kind="outlined"
+        label="Cancel"
+        onPress={sheet.onClose}
+      />
+      <ActionButton grow label={submitLabel} onPress={submit} />
     </>
   );
   return (

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import type { Theme } from '../../theme';
-import { CONTROL_HEIGHT } from './Button.styles';
+import { CONTROL_HEIGHT } from './ActionButton.styles';
 
 export const fieldStyles = ({
   colors,

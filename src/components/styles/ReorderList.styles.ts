@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import type { Theme } from '../../theme';
-import { ADD_BUTTON_CLEARANCE } from './Button.styles';
+import { ADD_BUTTON_CLEARANCE } from './ActionButton.styles';
 
 export const makeWay = {
   transitionProperty: 'transform',

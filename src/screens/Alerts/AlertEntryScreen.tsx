@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import {
-  Button,
+  ActionButton,
   ConfirmSheet,
   IconButton,
   Page,
@@ -74,7 +74,7 @@ export function AlertEntryScreen({
         )
       }
       footer={
-        <Button
+        <ActionButton
           grow
           label="Save"
           busy={formState.isSubmitting}

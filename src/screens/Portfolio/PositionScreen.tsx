@@ -1,7 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import {
-  Button,
+  ActionButton,
   EmptyView,
   Page,
   SectionLabel,
@@ -49,13 +49,13 @@ export function PositionScreen({ navigation, route }: ScreenProps<'Position'>) {
 
   const footer = (
     <>
-      <Button
+      <ActionButton
         kind="tinted"
         icon="chart-line"
         label="Chart"
         onPress={() => navigation.navigate('Chart', { symbol })}
       />
-      <Button grow label="Add transaction" onPress={openForm} />
+      <ActionButton grow label="Add transaction" onPress={openForm} />
     </>
   );
   return (

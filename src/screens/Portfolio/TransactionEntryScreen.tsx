@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import {
-  Button,
+  ActionButton,
   IconButton,
   Notice,
   Page,
@@ -66,7 +66,11 @@ export function TransactionEntryScreen({
       footer={
         <>
           <Outcome form={form} context={context} />
-          <Button label="Save" onPress={entry.submit} style={styles.save} />
+          <ActionButton
+            label="Save"
+            onPress={entry.submit}
+            style={styles.save}
+          />
         </>
       }
     >

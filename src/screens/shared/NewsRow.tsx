@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { AppText, Card, Tag, Touchable, useStyles } from '../../components';
+import { AppText, PageCard, Tag, Touchable, useStyles } from '../../components';
 import type { NewsItem } from '../../contract/market';
 import { useTimeText } from '../../hooks/useTimeText';
 import { formatInstant } from '../../utils/formatDate';
@@ -16,7 +16,7 @@ export function NewsRow({ item }: { item: NewsItem }) {
   const styles = useStyles(newsRowStyles);
   const { url, source } = item;
   return (
-    <Card flush>
+    <PageCard flush>
       <Touchable
         testID="news-row"
         accessibilityHint="Opens the article"
@@ -50,6 +50,6 @@ export function NewsRow({ item }: { item: NewsItem }) {
           </AppText>
         </View>
       </Touchable>
-    </Card>
+    </PageCard>
   );
 }

@@ -1,5 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { AppText, Button, Sheet, useStableCallback } from '../../components';
+import {
+  AppText,
+  ActionButton,
+  Sheet,
+  useStableCallback,
+} from '../../components';
 import { useAppSelector } from '../../hooks/useStore';
 import {
   FREE_LIMITS,
@@ -39,7 +44,7 @@ export function usePremiumPrompt(): PremiumPrompt {
           Premium includes {PREMIUM_LIMITS.alerts} active alerts. Turn one off
           to make room.
         </AppText>
-        <Button label="OK" onPress={close} />
+        <ActionButton label="OK" onPress={close} />
       </Sheet>
     ) : (
       <Sheet open={reached !== null} onClose={close} title="Longwick Premium">

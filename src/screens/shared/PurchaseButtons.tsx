@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button, Notice, useStyles, useToast } from '../../components';
+import { ActionButton, Notice, useStyles, useToast } from '../../components';
 import { useAppDispatch } from '../../hooks/useStore';
 import { useServices } from '../../services/ServicesContext';
 import {
@@ -68,8 +68,12 @@ export function PurchaseButtons({ onGranted }: { onGranted?(): void }) {
   return (
     <View style={styles.stack}>
       {problem && <Notice inset message={problem} />}
-      <Button label="Get Premium" {...sends('purchase')} />
-      <Button kind="text" label="Restore purchase" {...sends('restore')} />
+      <ActionButton label="Get Premium" {...sends('purchase')} />
+      <ActionButton
+        kind="text"
+        label="Restore purchase"
+        {...sends('restore')}
+      />
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import {
   AppText,
-  Card,
+  PageCard,
   Tag,
   Toggle,
   Touchable,
@@ -42,7 +42,7 @@ export const AlertRow = memo(({ alert, arm }: Props) => {
   const rule = describeRule(alert, quote?.currency, currencyDisplay);
 
   return (
-    <Card flush testID="alert-row" style={styles.row}>
+    <PageCard flush testID="alert-row" style={styles.row}>
       <Touchable
         accessibilityHint="Edits the alert"
         onPress={() => navigation.navigate('AlertEntry', { alertId: id })}
@@ -63,6 +63,6 @@ export const AlertRow = memo(({ alert, arm }: Props) => {
         value={alert.state === 'active'}
         onChange={on => (on ? arm(id, alert) : dispatch(disarmAlert(id)))}
       />
-    </Card>
+    </PageCard>
   );
 });

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import {
   AppText,
-  Card,
+  PageCard,
   Field,
   Icon,
   Touchable,
@@ -25,7 +25,7 @@ export function SymbolChoice({ symbol, quote, error }: Props) {
   const styles = useStyles(alertsStyles);
   return (
     <Field label="Symbol" error={error}>
-      <Card flush>
+      <PageCard flush>
         <Touchable
           testID="alert-symbol"
           accessibilityHint="Opens Search"
@@ -51,7 +51,7 @@ export function SymbolChoice({ symbol, quote, error }: Props) {
           </View>
           <Icon name="magnify" />
         </Touchable>
-      </Card>
+      </PageCard>
     </Field>
   );
 }

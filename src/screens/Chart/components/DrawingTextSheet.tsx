@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import {
-  Button,
+  ActionButton,
   FormTextField,
   Sheet,
   useStableCallback,
@@ -34,8 +34,8 @@ export function DrawingTextSheet({ text, onFinish }: Props) {
 
   const footer = (
     <>
-      <Button grow kind="outlined" label="Cancel" onPress={cancel} />
-      <Button grow label={text ? 'Apply' : 'Add'} onPress={submit} />
+      <ActionButton grow kind="outlined" label="Cancel" onPress={cancel} />
+      <ActionButton grow label={text ? 'Apply' : 'Add'} onPress={submit} />
     </>
   );
   return (

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { Chart } from '../../../chart';
 import {
   AppText,
-  Button,
+  ActionButton,
   DateField,
   Divider,
   Field,
@@ -70,7 +70,7 @@ export function GoToSheet({
         </AppText>
         <ProgressTrack label="Loading older bars" progress={progress} />
       </View>
-      <Button kind="outlined" label="Cancel" onPress={cancel} />
+      <ActionButton kind="outlined" label="Cancel" onPress={cancel} />
     </>
   );
   return (

@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import {
   AppText,
-  Button,
+  ActionButton,
   Field,
   FormTextField,
   Sheet,
@@ -63,14 +63,14 @@ export function IndicatorForm({
   const footer = (
     <>
       {rules.length > 0 && (
-        <Button
+        <ActionButton
           grow
           kind="outlined"
           label="Defaults"
           onPress={restoreDefaults}
         />
       )}
-      <Button grow label={submitLabel} onPress={apply} />
+      <ActionButton grow label={submitLabel} onPress={apply} />
     </>
   );
   return (

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import {
-  Button,
+  ActionButton,
   ProgressTrack,
   Row,
   SwitchRow,
@@ -41,7 +41,7 @@ export function KeepOfflineRow({ symbol }: { symbol: string }) {
         title={TITLE}
         detail={describeKept(state)}
         accessory={
-          <Button
+          <ActionButton
             kind="text"
             label="Cancel"
             accessibilityLabel="Cancel download"

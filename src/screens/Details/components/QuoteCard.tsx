@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import {
   AppText,
-  Card,
+  PageCard,
   ChangeFigure,
   Divider,
   LargeFigure,
@@ -44,7 +44,7 @@ export function QuoteCard({ quote }: { quote: Quote }) {
   const styles = useStyles(detailsStyles);
   const { currencyDisplay } = useAppSelector(selectSettings);
   return (
-    <Card flush>
+    <PageCard flush>
       <View accessible style={styles.headline}>
         <View style={styles.caption}>
           <AppText variant="label" color="secondaryText">
@@ -63,6 +63,6 @@ export function QuoteCard({ quote }: { quote: Quote }) {
       ) : (
         <FiguresWithBars quote={quote} />
       )}
-    </Card>
+    </PageCard>
   );
 }

@@ -1,4 +1,4 @@
-import { AppText, Card, LoadingView, Notice } from '../../../components';
+import { AppText, PageCard, LoadingView, Notice } from '../../../components';
 import type { useNews } from '../../../hooks/useNews';
 import { NewsRow } from '../../shared/NewsRow';
 
@@ -27,13 +27,13 @@ export function SymbolNews({
   }
   if (items.length === 0) {
     return (
-      <Card>
+      <PageCard>
         <AppText color="secondaryText">
           {status === 'offline'
             ? 'News will load once you are back online.'
             : `No recent news about ${symbol}.`}
         </AppText>
-      </Card>
+      </PageCard>
     );
   }
   return items

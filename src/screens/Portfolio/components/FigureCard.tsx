@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import {
   AppText,
-  Card,
+  PageCard,
   ChangeFigure,
   Divider,
   LargeFigure,
@@ -81,7 +81,7 @@ interface Props {
 export function FigureCard({ headline, figures, footnote, testID }: Props) {
   const styles = useStyles(portfolioStyles);
   return (
-    <Card testID={testID} style={styles.card}>
+    <PageCard testID={testID} style={styles.card}>
       {headline && (
         <>
           <Headline {...headline} />
@@ -98,6 +98,6 @@ export function FigureCard({ headline, figures, footnote, testID }: Props) {
           {footnote}
         </AppText>
       ) : null}
-    </Card>
+    </PageCard>
   );
 }

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Card, IconButton, useStyles } from '../../../components';
+import { PageCard, IconButton, useStyles } from '../../../components';
 import { cashFlow, type Problem } from '../../../ledger';
 import type { Transaction } from '../../../types';
 import { formatQuantity } from '../../../utils/format';
@@ -44,7 +44,7 @@ function PlainLedgerRow({ transaction, problem, onEdit, onDelete }: Props) {
   const money = useMoney(transaction.currency);
   const { amount, detail } = describe(transaction, money);
   return (
-    <Card flush style={styles.row}>
+    <PageCard flush style={styles.row}>
       <View style={styles.fill}>
         <FigureRow
           testID="transaction-row"
@@ -64,7 +64,7 @@ function PlainLedgerRow({ transaction, problem, onEdit, onDelete }: Props) {
         style={styles.control}
         onPress={() => onDelete(transaction)}
       />
-    </Card>
+    </PageCard>
   );
 }
 

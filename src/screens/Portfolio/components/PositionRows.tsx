@@ -1,8 +1,8 @@
 import { Fragment, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
-  Button,
-  Card,
+  ActionButton,
+  PageCard,
   Divider,
   SectionLabel,
   useStyles,
@@ -32,7 +32,7 @@ export function OpenRows({
   const styles = useStyles(portfolioStyles);
   const money = useMoney(holding.currency, symbol);
   return (
-    <Card flush style={styles.row}>
+    <PageCard flush style={styles.row}>
       <View style={styles.fill}>
         {books.map((book, index) => (
           <Fragment key={book.side}>
@@ -55,14 +55,14 @@ export function OpenRows({
         ))}
       </View>
       {handle}
-    </Card>
+    </PageCard>
   );
 }
 
 function ClosedRow({ symbol, holding, onOpen }: Held & Opens) {
   const money = useMoney(holding.currency);
   return (
-    <Card flush>
+    <PageCard flush>
       <FigureRow
         testID="closed-row"
         title={symbol}
@@ -71,7 +71,7 @@ function ClosedRow({ symbol, holding, onOpen }: Held & Opens) {
         change={money.signed(realizedIncome(holding))}
         onPress={() => onOpen(symbol)}
       />
-    </Card>
+    </PageCard>
   );
 }
 
@@ -89,7 +89,7 @@ export function ClosedRows({ closed, onOpen }: Opens & { closed: Held[] }) {
         />
       ))}
       {closed.length > shown && (
-        <Button
+        <ActionButton
           kind="text"
           label="Show more"
           onPress={() => setShown(shown + CLOSED_AT_A_TIME)}

@@ -1,5 +1,10 @@
 import { useState } from 'react';
-import { AppText, Button, ConfirmSheet, Sheet } from '../../../components';
+import {
+  AppText,
+  ActionButton,
+  ConfirmSheet,
+  Sheet,
+} from '../../../components';
 import { useAppDispatch } from '../../../hooks/useStore';
 import type { Problem } from '../../../ledger';
 import { removeTransaction } from '../../../store/portfolio';
@@ -43,7 +48,7 @@ export function RemovalSheets({ doomed, onClose, onRemoved }: Props) {
         open={refusal !== null}
         onClose={dismiss}
         title="Not deleted"
-        footer={<Button grow label="OK" onPress={dismiss} />}
+        footer={<ActionButton grow label="OK" onPress={dismiss} />}
       >
         <AppText color="secondaryText">
           {refusal && explainKnockOn(refusal)}

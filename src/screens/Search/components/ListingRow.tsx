@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { AppText, Card, Icon, Row, useStyles } from '../../../components';
+import { AppText, PageCard, Icon, Row, useStyles } from '../../../components';
 import type { Listing } from '../../../contract/market';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectIsInList } from '../../../store/watch';
@@ -22,7 +22,7 @@ export function ListingRow({ listing, listId, onChoose }: Props) {
   );
   const spoken = [symbol, name, exchange, TYPE_NAMES[type]].join(', ');
   return (
-    <Card flush>
+    <PageCard flush>
       <Row
         testID="search-result"
         aria-label={listed ? `${spoken}, in this list` : spoken}
@@ -45,6 +45,6 @@ export function ListingRow({ listing, listId, onChoose }: Props) {
           </>
         }
       />
-    </Card>
+    </PageCard>
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Card, Divider, Row, SectionLabel } from '../../../components';
+import { PageCard, Divider, Row, SectionLabel } from '../../../components';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectAccount } from '../../../store/account/selectors';
 import { RefusedRow } from './account/RefusedRow';
@@ -15,7 +15,7 @@ export function AccountSection() {
   return (
     <>
       <SectionLabel>Account</SectionLabel>
-      <Card flush testID="account">
+      <PageCard flush testID="account">
         {!owner || session === 'none' ? (
           <Row
             icon="account-circle-outline"
@@ -65,7 +65,7 @@ export function AccountSection() {
             )}
           </>
         )}
-      </Card>
+      </PageCard>
       {exits.sheets}
     </>
   );

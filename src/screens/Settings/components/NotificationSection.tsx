@@ -1,4 +1,4 @@
-import { Card, Row, SectionLabel } from '../../../components';
+import { PageCard, Row, SectionLabel } from '../../../components';
 import { useNotificationPermission } from '../../../hooks/useNotificationPermission';
 import type { NotificationPermission } from '../../../services/types';
 
@@ -13,7 +13,7 @@ export function NotificationSection() {
   return (
     <>
       <SectionLabel>Alerts</SectionLabel>
-      <Card flush>
+      <PageCard flush>
         <Row
           icon={status === 'denied' ? 'bell-off-outline' : 'bell-outline'}
           title="Notifications"
@@ -21,7 +21,7 @@ export function NotificationSection() {
           chevron
           onPress={status === 'undetermined' ? request : openSettings}
         />
-      </Card>
+      </PageCard>
     </>
   );
 }

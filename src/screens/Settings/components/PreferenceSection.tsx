@@ -1,4 +1,4 @@
-import { Card, Divider, SectionLabel } from '../../../components';
+import { PageCard, Divider, SectionLabel } from '../../../components';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import {
   changeSettings,
@@ -22,7 +22,7 @@ export function PreferenceSection() {
   return (
     <>
       <SectionLabel>Preferences</SectionLabel>
-      <Card flush>
+      <PageCard flush>
         <ChoiceRow
           icon="palette-outline"
           title="Theme"
@@ -44,7 +44,7 @@ export function PreferenceSection() {
           title="Currency display"
           {...bind('currencyDisplay')}
         />
-      </Card>
+      </PageCard>
     </>
   );
 }

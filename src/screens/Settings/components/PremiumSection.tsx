@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import {
   AppText,
-  Card,
+  PageCard,
   Divider,
   Row,
   SectionLabel,
@@ -43,7 +43,7 @@ export function PremiumSection() {
   return (
     <>
       <SectionLabel>Premium</SectionLabel>
-      <Card flush testID="premium">
+      <PageCard flush testID="premium">
         <Row {...PLANS[premium ? 'premium' : 'free']} />
         <Divider />
         <View style={styles.offer}>
@@ -67,7 +67,7 @@ export function PremiumSection() {
             />
           </>
         )}
-      </Card>
+      </PageCard>
     </>
   );
 }

@@ -1,7 +1,7 @@
 import upperFirst from 'lodash/upperFirst';
 import { Fragment, useState } from 'react';
 import {
-  Card,
+  PageCard,
   ConfirmSheet,
   Divider,
   IconButton,
@@ -38,7 +38,7 @@ export function StorageSection() {
   return (
     <>
       <SectionLabel>Storage</SectionLabel>
-      <Card flush testID="storage">
+      <PageCard flush testID="storage">
         <Row
           icon="chart-line"
           title="Charts"
@@ -77,7 +77,7 @@ export function StorageSection() {
           color="downText"
           onPress={() => setConfirming(true)}
         />
-      </Card>
+      </PageCard>
       <ConfirmSheet
         destructive
         open={confirming}

@@ -1,5 +1,5 @@
 import { useFormState, type UseFormReturn } from 'react-hook-form';
-import { Button, FormPage, FormTextField } from '../../../components';
+import { ActionButton, FormPage, FormTextField } from '../../../components';
 import { mailCode } from '../../../services/accountApi';
 import { useServices } from '../../../services/ServicesContext';
 import { describeFailure } from '../../../store/account/describeFailure';
@@ -30,7 +30,12 @@ export function AddressStep({ form, onDone }: Props) {
     <FormPage
       title={TITLE}
       footer={
-        <Button grow label="Send code" busy={isSubmitting} onPress={send} />
+        <ActionButton
+          grow
+          label="Send code"
+          busy={isSubmitting}
+          onPress={send}
+        />
       }
     >
       <StepIntro icon="cloud-sync-outline" title="Back up and sync">
@@ -50,7 +55,7 @@ export function AddressStep({ form, onDone }: Props) {
         onSubmitEditing={isSubmitting ? undefined : () => send()}
       />
       <Failure message={errors.root?.message} />
-      <Button
+      <ActionButton
         kind="text"
         label="I already have a code"
         disabled={isSubmitting}

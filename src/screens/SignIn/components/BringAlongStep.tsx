@@ -1,5 +1,11 @@
 import { useState } from 'react';
-import { Button, Card, Divider, FormPage, Row } from '../../../components';
+import {
+  ActionButton,
+  PageCard,
+  Divider,
+  FormPage,
+  Row,
+} from '../../../components';
 import { TITLE } from '../helpers';
 import { StepIntro } from './StepIntro';
 
@@ -31,18 +37,22 @@ export function BringAlongStep({ owner, onDone }: Props) {
     <FormPage
       title={TITLE}
       footer={
-        <Button grow label="Continue" onPress={() => onDone(bringAlong)} />
+        <ActionButton
+          grow
+          label="Continue"
+          onPress={() => onDone(bringAlong)}
+        />
       }
     >
       <StepIntro icon="account-switch-outline" title="Data on this phone">
         The lists, portfolios, charts and alerts here belong to {owner}. Either
         way, they return when that account signs in again.
       </StepIntro>
-      <Card flush role="radiogroup" aria-label="Data on this phone">
+      <PageCard flush role="radiogroup" aria-label="Data on this phone">
         {option(false, 'Set it aside', 'Show only your account’s own data.')}
         <Divider />
         {option(true, 'Bring it along', 'Add a copy to your account.')}
-      </Card>
+      </PageCard>
     </FormPage>
   );
 }

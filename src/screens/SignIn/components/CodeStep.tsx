@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import {
-  Button,
+  ActionButton,
   FormPage,
   FormTextField,
   useStyles,
@@ -69,7 +69,12 @@ export function CodeStep({
     <FormPage
       title={TITLE}
       footer={
-        <Button grow label="Sign in" busy={isSubmitting} onPress={submit} />
+        <ActionButton
+          grow
+          label="Sign in"
+          busy={isSubmitting}
+          onPress={submit}
+        />
       }
     >
       <StepIntro icon="email-outline" title="Check your email">
@@ -88,14 +93,14 @@ export function CodeStep({
       />
       <Failure message={errors.root?.message} />
       <View style={styles.links}>
-        <Button
+        <ActionButton
           kind="text"
           label="Send a new code"
           busy={resending}
           disabled={isSubmitting}
           onPress={resend}
         />
-        <Button
+        <ActionButton
           kind="text"
           label="Change address"
           disabled={isSubmitting}

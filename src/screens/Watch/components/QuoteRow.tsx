@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import {
   AppText,
-  Card,
+  PageCard,
   ChangeFigure,
   Touchable,
   useStyles,
@@ -46,7 +46,7 @@ function PlainQuoteRow({ item, handle, onHold }: Props) {
     shallowEqual,
   );
   return (
-    <Card flush style={styles.row}>
+    <PageCard flush style={styles.row}>
       <Touchable
         testID="watch-row"
         aria-label={`${symbol}, ${name}, ${price}, ${change}`}
@@ -79,7 +79,7 @@ function PlainQuoteRow({ item, handle, onHold }: Props) {
         </View>
       </Touchable>
       {handle}
-    </Card>
+    </PageCard>
   );
 }
 

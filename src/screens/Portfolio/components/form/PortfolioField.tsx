@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Card, ChoiceSheet, Row } from '../../../../components';
+import { PageCard, ChoiceSheet, Row } from '../../../../components';
 import { useAppSelector } from '../../../../hooks/useStore';
 import {
   FIRST_PORTFOLIO_NAME,
@@ -20,7 +20,7 @@ export function PortfolioField({ portfolio, onChange }: Props) {
   const [choosing, setChoosing] = useState(false);
   const several = portfolios.length > 1;
   return (
-    <Card flush>
+    <PageCard flush>
       <Row
         title="Portfolio"
         value={portfolio?.name ?? FIRST_PORTFOLIO_NAME}
@@ -35,6 +35,6 @@ export function PortfolioField({ portfolio, onChange }: Props) {
         value={portfolio?.id ?? ''}
         onChoose={onChange}
       />
-    </Card>
+    </PageCard>
   );
 }

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Button, Divider, Row, Sheet } from '../../../../components';
+import { ActionButton, Divider, Row, Sheet } from '../../../../components';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
 import { resendRefused, selectRefused } from '../../../../store/sync/outbox';
 import { syncRequested } from '../../../../store/sync/syncSlice';
@@ -40,7 +40,7 @@ export function RefusedRow() {
         onClose={() => setOpen(false)}
         title="Not backed up"
         subtitle="These are on this phone only"
-        footer={<Button grow label="Try again" onPress={tryAgain} />}
+        footer={<ActionButton grow label="Try again" onPress={tryAgain} />}
       >
         {refused.slice(0, MOST_LISTED).map(record => (
           <Row

@@ -1,7 +1,7 @@
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
 import type { IconName } from './Icon';
-import { buttonStyles } from './styles/Button.styles';
+import { buttonStyles } from './styles/ActionButton.styles';
 import { useTheme } from './ThemeScope';
 import { useStyles } from './useStyles';
 
@@ -27,7 +27,7 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({
+export function ActionButton({
   label,
   onPress,
   kind = 'filled',

@@ -1,5 +1,5 @@
 import { View, type ViewProps } from 'react-native';
-import { cardStyles } from './styles/Card.styles';
+import { cardStyles } from './styles/PageCard.styles';
 import { useStyles } from './useStyles';
 
 interface Props extends ViewProps {
@@ -7,7 +7,7 @@ interface Props extends ViewProps {
   flush?: boolean;
 }
 
-export function Card({ flush, style, ...rest }: Props) {
+export function PageCard({ flush, style, ...rest }: Props) {
   const styles = useStyles(cardStyles);
   return (
     <View {...rest} style={[styles.card, !flush && styles.padded, style]} />
