@@ -1,6 +1,6 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
-import { ActionButton, Modal, View } from 'react-native';
+import { Button, Modal, View } from 'react-native';
 import { localDate } from '../../utils/formatDate';
 import type { DateChooserProps } from '../types';
 import { pickerRange } from './pickerRange';
@@ -19,8 +19,8 @@ export function IosDateChooser({
       <View style={styles.scrim} onTouchEnd={onDismiss} />
       <View style={styles.sheet}>
         <View style={styles.buttons}>
-          <ActionButton title="Cancel" onPress={onDismiss} />
-          <ActionButton title="Done" onPress={() => onChoose(date)} />
+          <Button title="Cancel" onPress={onDismiss} />
+          <Button title="Done" onPress={() => onChoose(date)} />
         </View>
         <DateTimePicker
           {...pickerRange({ value: date, latest })}
