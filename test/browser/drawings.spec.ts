@@ -203,7 +203,7 @@ test('a horizontal line follows a split, through a cleared cache and restarts', 
     await chart.open('SPLIT');
     await expect(chart.readout).toHaveAccessibleName(/Close 114.44/);
     expect(
-      Math.abs(middleOf(await chart.line('violet')).y - level.y),
+      Math.abs(middleOf(await chart.line('indigo')).y - level.y),
     ).toBeLessThan(2);
     await phone.button('Draw').tap();
     await expect(page.getByTestId('drawing-row')).toContainText('120.00');

@@ -86,32 +86,36 @@ test('EMA 200 has settled at the left edge, so older pages cannot move it', asyn
   );
 });
 
-test('the Ichimoku cloud of 100 bars reaches slot 124, and counts in the scale', async ({
-  phone,
-  chart,
-}) => {
-  await chart.open('FALL');
-  await phone.seed([
-    workspace('FALL', {
-      chartType: 'line',
-      indicators: [indicator('ichimoku')],
-    }),
-  ]);
-  const plot = await chart.plot.boundingBox();
-  await phone.touch.drag(
-    await pointIn(chart.plot, 0.6, 0.7),
-    await pointIn(chart.plot, 0.5, 0.7),
-  );
+test.describe('on a screen where a thin line has its full colour', () => {
+  test.use({ deviceScaleFactor: 2 });
 
-  const SPAN_B_FIRST_SLOT = 76;
-  const spanB = await chart.line('red');
-  const slots = (spanB.at(-1).x - spanB[0].x) / (plot.width / 100);
-  expect(SPAN_B_FIRST_SLOT + Math.round(slots)).toBe(124);
+  test('the Ichimoku cloud of 100 bars reaches slot 124, and counts in the scale', async ({
+    phone,
+    chart,
+  }) => {
+    await chart.open('FALL');
+    await phone.seed([
+      workspace('FALL', {
+        chartType: 'line',
+        indicators: [indicator('ichimoku')],
+      }),
+    ]);
+    const plot = await chart.plot.boundingBox();
+    await phone.touch.drag(
+      await pointIn(chart.plot, 0.6, 0.7),
+      await pointIn(chart.plot, 0.5, 0.7),
+    );
 
-  // Prices fall, so at the left edge the cloud lies far above every bar in view.
-  await phone.touch.pinch(await pointIn(chart.plot, 0.65, 0.5), 40, 160);
-  await expect(chart.plot).toHaveAccessibleName(/, 2\d bars, /);
-  const cloud = await chart.line('red');
-  expect(cloud[0].x - plot.x).toBeLessThan(10);
-  expect(cloud.at(-1).x - plot.x).toBeGreaterThan(plot.width - 10);
+    const SPAN_B_FIRST_SLOT = 76;
+    const spanB = await chart.line('red');
+    const slots = (spanB.at(-1).x - spanB[0].x) / (plot.width / 100);
+    expect(SPAN_B_FIRST_SLOT + Math.round(slots)).toBe(124);
+
+    // Prices fall, so at the left edge the cloud lies far above every bar in view.
+    await phone.touch.pinch(await pointIn(chart.plot, 0.65, 0.5), 40, 160);
+    await expect(chart.plot).toHaveAccessibleName(/, 2\d bars, /);
+    const cloud = await chart.line('red');
+    expect(cloud[0].x - plot.x).toBeLessThan(10);
+    expect(cloud.at(-1).x - plot.x).toBeGreaterThan(plot.width - 10);
+  });
 });

@@ -139,6 +139,14 @@ describe('buttons', () => {
     expect([press(1), press(-1)]).toEqual([20, 500]);
   });
 
+  test('one held down reports its limit while it is still repeating', () => {
+    const rig = atLatest();
+    for (let repeats = 0; repeats < 12; repeats++) {
+      rig.run(zoomStep, -1).wait(128);
+    }
+    expect(rig.last('rested').rest.count).toBe(500);
+  });
+
   test('away from the latest bar they zoom about the centre, gradually', () => {
     const rig = midHistory();
     const centre = rig.mark(165);

@@ -14,6 +14,8 @@ import { takeOver, type Engine, type Goal, type StagedEngine } from './state';
 const ZOOM_STEP = 1.3;
 /** A longer way is skipped, and only its end is travelled. */
 const LONGEST_TRAVEL_PLOTS = 2;
+/** In slots. A button held at its limit goes nowhere, and must let the view come to rest. */
+const SHORTEST_TRAVEL = 1e-6;
 const NUDGE_REST_MS = 200;
 
 /** Towards older bars or more of them, or towards newer bars or fewer. */
@@ -28,10 +30,13 @@ function destination(engine: Engine): Viewport {
 /** Fingers on the chart outrank the buttons. */
 function travelTo(engine: StagedEngine, wanted: Viewport): void {
   'worklet';
-  if (engine.touch || engine.scrub) {
+  const to = withinLimits(wanted, engine.stage.extent);
+  const bound = destination(engine);
+  const way =
+    Math.abs(to.right - bound.right) + Math.abs(to.count - bound.count);
+  if (engine.touch || engine.scrub || way < SHORTEST_TRAVEL) {
     return;
   }
-  const to = withinLimits(wanted, engine.stage.extent);
   const { right, count } = engine.view;
   const longest = count * LONGEST_TRAVEL_PLOTS;
   takeOver(engine);

@@ -66,7 +66,7 @@ export class ChartPage {
       points = await this.trace(ink);
       expect(points).not.toEqual([]);
       expect(points).toEqual(before);
-    }).toPass({ intervals: [0] });
+    }).toPass({ intervals: [0], timeout: 30_000 });
     return points;
   }
 }

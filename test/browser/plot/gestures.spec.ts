@@ -6,8 +6,8 @@ import { Plot, serveBars } from './Plot';
 const bars = markedBars(3000, 82, 58);
 const dateBack = count => formatDate(bars.at(-count).date);
 
-async function openMarked(phone) {
-  await serveBars(phone, () => bars);
+async function openMarked(phone, count = bars.length) {
+  await serveBars(phone, () => bars.slice(-count));
   const plot = await Plot.open(phone, 'AAPL');
   await expect.poll(() => plot.fallingCandles()).toHaveLength(2);
   // The latest bar rests at 97.5% of the plot, and each bar takes 1%.
@@ -45,7 +45,9 @@ test('fingers land and lift mid-drag with no jump, and React does not render', a
     };
   });
   const commits = () => phone.page.evaluate(() => window.commits);
-  const { plot, a, b } = await openMarked(phone);
+  const { plot, a, b } = await openMarked(phone, 300);
+  // An arriving page or quote is a render, so all of them come first.
+  await expect(phone.page.getByText('Start of history')).toBeAttached();
   await phone.page.waitForLoadState('networkidle');
   const before = await commits();
 

@@ -32,5 +32,9 @@ export async function traceColour(page: Page, clip, colour: string) {
   const png = (await page.screenshot({ clip })).toString('base64');
   const rgb = [...Buffer.from(colour.slice(1), 'hex')];
   const points = await page.evaluate(findColour, { png, rgb });
-  return points.map(({ x, y }) => ({ x: clip.x + x, y: clip.y + y }));
+  const scale = await page.evaluate(() => devicePixelRatio);
+  return points.map(({ x, y }) => ({
+    x: clip.x + x / scale,
+    y: clip.y + y / scale,
+  }));
 }
