@@ -27,6 +27,7 @@ export { EmptyView, FailureView, LoadingView } from './StatusViews';
 export { ADD_BUTTON_CLEARANCE } from './styles/ActionButton.styles';
 export { Tag } from './Tag';
 export { ThemeScope, useTheme } from './ThemeScope';
+export { ToastBar } from './ToastBar';
 export { useToast } from './ToastHost';
 export { SwitchRow, Toggle } from './Toggle';
 export { Touchable } from './Touchable';

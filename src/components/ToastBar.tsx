@@ -1,0 +1,66 @@
+import { useIsFocused } from '@react-navigation/native';
+import { createContext, useContext } from 'react';
+import Animated from 'react-native-reanimated';
+import { AppText } from './AppText';
+import { fadeIn, toastStyles } from './styles/ToastBar.styles';
+import { useTheme } from './ThemeScope';
+import { Touchable } from './Touchable';
+import type { Action } from './types';
+import { useStyles } from './useStyles';
+
+export interface Toast {
+  key: string;
+  message: string;
+  action?: Action;
+  dismiss(): void;
+}
+
+export const CurrentToast = createContext<Toast | null>(null);
+
+/** Where a screen shows the current toast. It takes a row of its own, so it covers nothing. */
+export function ToastBar() {
+  const { colors } = useTheme();
+  const styles = useStyles(toastStyles);
+  const toast = useContext(CurrentToast);
+  const focused = useIsFocused();
+  if (!toast || !focused) {
+    return null;
+  }
+  const { key, message, action, dismiss } = toast;
+  return (
+    <Animated.View
+      key={key}
+      role="status"
+      aria-live="polite"
+      testID="toast"
+      style={[styles.bar, fadeIn]}
+    >
+      <AppText
+        variant="small"
+        weight="medium"
+        color="page"
+        style={styles.message}
+      >
+        {message}
+      </AppText>
+      {action && (
+        <Touchable
+          rippleColor={colors.outline}
+          onPress={() => {
+            dismiss();
+            action.onPress();
+          }}
+        >
+          <AppText
+            variant="small"
+            weight="bold"
+            color="accentTint"
+            style={styles.action}
+          >
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
+    </Animated.View>
+  );
+}
