@@ -35,6 +35,7 @@ export const fireAlerts =
           kind: 'alert',
           id: alert.id,
           data: { ...alert, state: 'triggered', triggeredAt },
+          automatic: true,
         })),
       ),
     );

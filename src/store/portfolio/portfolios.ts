@@ -53,6 +53,7 @@ export const movePosition =
           kind: 'position',
           id: row.id,
           data: { portfolioId, symbol: row.symbol, position: row.position },
+          automatic: row.symbol !== symbol,
         })),
       ),
     );

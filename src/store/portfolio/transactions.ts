@@ -42,7 +42,8 @@ function missingPlace(
     return [];
   }
   const position = nextPosition(selectLive(state, 'position'));
-  return [{ kind: 'position', id, data: { portfolioId, symbol, position } }];
+  const data = { portfolioId, symbol, position };
+  return [{ kind: 'position', id, data, automatic: true }];
 }
 
 /** Adds or replaces a transaction. If the ledger refuses it, gives the reason and changes nothing. */

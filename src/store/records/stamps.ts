@@ -49,13 +49,26 @@ export function markedUnsent(record: StoredRecord): StoredRecord {
   return { ...unmarked(record), unsent: true };
 }
 
+type Unstamped = Omit<StoredRecord, 'updatedAt' | 'deletedAt'>;
+
 /** A new version of the record, written at `time` and waiting to be sent. */
 export function stamped(
-  record: Omit<StoredRecord, 'updatedAt' | 'deletedAt'>,
+  record: Unstamped,
   time: number,
   deleted: boolean,
 ): StoredRecord {
   const updatedAt = new Date(time).toISOString();
   const deletedAt = deleted ? updatedAt : null;
   return markedUnsent({ ...record, updatedAt, deletedAt });
+}
+
+/**
+ * A version that the app made by itself. It outranks only the one that it came from,
+ * so it gives way to whatever the user has done on a phone that has not been heard yet.
+ */
+export function stampedAfter(
+  record: Unstamped,
+  origin: StoredRecord | undefined,
+): StoredRecord {
+  return stamped(record, origin ? timeOf(origin) + 1 : 0, false);
 }

@@ -5,7 +5,7 @@ import {
 } from '../../contract/records';
 import type { AppThunk } from '../types';
 import { recordsPut } from './reducers';
-import { correctedNow, earliestTime, stamped } from './stamps';
+import { correctedNow, earliestTime, stamped, stampedAfter } from './stamps';
 import { findRecord, type StoredRecord } from './table';
 
 export interface RecordKey {
@@ -15,7 +15,10 @@ export interface RecordKey {
 
 export type RecordDraft = {
   [K in RecordKind]: { kind: K; id: string; data: RecordData<K> };
-}[RecordKind];
+}[RecordKind] & {
+  /** The app made this change by itself: the user did not ask for it. */
+  automatic?: boolean;
+};
 
 /** The draft gives the fields that this release knows. Those that a newer release added stay. */
 function dataOf(
@@ -39,6 +42,9 @@ export const saveRecords =
       const previous = findRecord(records, draft);
       const { kind, id } = draft;
       const record = { ...previous, kind, id, data: dataOf(draft, previous) };
+      if (draft.automatic) {
+        return stampedAfter(record, previous);
+      }
       const earliest = earliestTime(
         records,
         { kind, id, deleted: false },

@@ -5,6 +5,7 @@ import {
   earliestTime,
   newestTransactionTime,
   stamped,
+  stampedAfter,
   timeOf,
   unmarked,
 } from '../records/stamps';
@@ -77,17 +78,13 @@ export function arrivals(tables: Tables, reply: SyncReply): StoredRecord[] {
     .map(unmarked);
 }
 
-/**
- * Deleted portfolios in which another phone has since written a transaction. Each comes back
- * with that transaction's stamp, so all phones write the same version and a later delete still wins.
- */
+/** Deleted portfolios in which another phone has since written a transaction. All phones write the same version. */
 export function revivals(tables: Tables): StoredRecord[] {
   return recordsOf(tables, 'portfolio')
-    .filter(portfolio => portfolio.deletedAt)
-    .flatMap(portfolio => {
-      const written = newestTransactionTime(tables, portfolio.id);
-      return written > timeOf(portfolio)
-        ? [stamped(portfolio, written, false)]
-        : [];
-    });
+    .filter(
+      portfolio =>
+        portfolio.deletedAt &&
+        newestTransactionTime(tables, portfolio.id) > timeOf(portfolio),
+    )
+    .map(portfolio => stampedAfter(portfolio, portfolio));
 }

@@ -75,7 +75,16 @@ export const putItems = (items: WatchItem[]): AppThunk =>
 
 export const moveItem =
   (listId: string, from: number, to: number): AppThunk =>
-  (dispatch, getState) =>
+  (dispatch, getState) => {
+    const items = selectItems(getState(), listId);
     dispatch(
-      putItems(positionsAfterMove(selectItems(getState(), listId), from, to)),
+      saveRecords(
+        positionsAfterMove(items, from, to).map(item => ({
+          kind: 'item',
+          id: item.id,
+          data: item,
+          automatic: item.id !== items[from].id,
+        })),
+      ),
     );
+  };
