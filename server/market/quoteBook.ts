@@ -48,15 +48,16 @@ function judge(
   now: number,
 ): Pick<Entry, 'quote' | 'fault'> {
   const { data: sent, error } = quoteSchema.safeParse(row);
+  const lastGood = held && { ...held, stale: true };
   if (error) {
     const unpriced = unpricedSchema.safeParse(row).success;
     return {
-      quote: held,
+      quote: lastGood,
       fault: unpriced ? undefined : describeFault(error, 'row'),
     };
   }
   if (held && isOutdated(sent, held, now)) {
-    return { quote: held };
+    return { quote: lastGood };
   }
   return { quote: isPence(sent.currency) ? quoteInPounds(sent) : sent };
 }

@@ -55,6 +55,8 @@ export const quoteSchema = listingSchema.extend({
   dayHigh: figure,
   dayLow: figure,
   tradingDate: calendarDateSchema.nullish(),
+  /** The last good quote, given because the source now has no usable one. */
+  stale: z.boolean().nullish(),
 });
 export type Quote = z.infer<typeof quoteSchema>;
 

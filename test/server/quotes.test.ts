@@ -45,7 +45,9 @@ test.each([
     quoteRow('AAPL', { quotedAt: '2024-05-01T15:01:00Z', ...fields }),
   ];
   clock.time += 60_000;
-  expect(await relay.quotes(['AAPL'])).toEqual([quoteRow('AAPL')]);
+  expect(await relay.quotes(['AAPL'])).toEqual([
+    quoteRow('AAPL', { stale: true }),
+  ]);
   expect(source.calls).toHaveLength(2);
 });
 

@@ -14,12 +14,17 @@ export const restoreQuotes =
 export const fetchQuotes =
   (symbols: readonly string[]): AppThunk<Promise<Quote[] | null>> =>
   async (dispatch, getState, { repositories }) => {
-    const fresh = await repositories.quotes.fetch(symbols).catch(() => null);
-    if (fresh?.quotes.length) {
+    const update = await repositories.quotes.fetch(symbols).catch(() => null);
+    if (!update) {
+      return null;
+    }
+    const { fresh, lastGood } = update;
+    if (fresh.quotes.length + lastGood.length > 0) {
+      dispatch(quotesRestored(lastGood));
       dispatch(quotesFetched(fresh));
       await repositories.quotes.cache.save(selectQuotedSymbols(getState()));
     }
-    return fresh && fresh.quotes;
+    return fresh.quotes;
   };
 
 /** Fetches every followed symbol in one batch. Resolves with the fresh quotes, which are none after a failure. */
