@@ -36,6 +36,7 @@ export interface VisibleRange {
 
 /** Keep `series`, `studies` and `drawings` the same objects until they change: each new one is copied to the UI thread. */
 export interface ChartOptions {
+  /** A chart shows one symbol for life. */
   symbol: string;
   /** Null while there is nothing to draw. The view is kept, by date, for the next series. */
   series: PriceSeries | null;

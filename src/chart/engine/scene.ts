@@ -10,13 +10,7 @@ import {
   withinLimits,
 } from '../view/viewport';
 import { buildStage, inheritOutlines, strikeStage } from './stage';
-import {
-  takeOver,
-  type Engine,
-  type Scene,
-  type Stage,
-  type StagedEngine,
-} from './state';
+import type { Engine, Scene, Stage, StagedEngine } from './state';
 
 function studioFor(engine: Engine, scene: Scene): Studio {
   'worklet';
@@ -114,17 +108,11 @@ export function setScene(bare: Engine, scene: Scene | null): void {
     inheritOutlines(engine.stage, before);
     strikeStage(before);
   }
-  const sameSymbol = before !== null && before.scene.symbol === scene.symbol;
-  if (
-    sameSymbol &&
-    before.scene.series.compression === scene.series.compression
-  ) {
+  if (before?.scene.series.compression === scene.series.compression) {
     keepPlace(engine, before);
   } else {
-    if (sameSymbol) {
+    if (before) {
       keepDate(engine, before);
-    } else if (before) {
-      takeOver(engine);
     }
     engine.motion = null;
     engine.scrub = null;

@@ -39,6 +39,7 @@ function buildPane(
     bounds: null,
     guides: [],
     layers: studyLayers(studies, scene.theme, middle).map(untiled),
+    slide: null,
     ranged: traces.map(trace => trace.values),
     holdsZero: traces.some(trace => trace.shape === 'columns'),
     empty: true,
@@ -134,8 +135,9 @@ export function inheritOutlines(stage: Stage, before: Stage): void {
 /** Frees the stage's Skia objects. Its studio serves the next one. */
 export function strikeStage(stage: Stage): void {
   'worklet';
-  [...stage.panes, stage.volume].forEach(pane =>
-    pane.layers.forEach(layer => keepTiles(layer, [])),
-  );
+  [...stage.panes, stage.volume].forEach(pane => {
+    pane.layers.forEach(layer => keepTiles(layer, []));
+    pane.slide?.picture.dispose();
+  });
   stage.skyline?.path.dispose();
 }

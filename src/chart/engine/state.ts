@@ -7,6 +7,7 @@ import type { Pin, Sketch } from '../drawings/pins';
 import type { Grip, Point } from '../gestures/grip';
 import type { Trail } from '../gestures/trail';
 import type { Legend } from '../paint/legend';
+import type { Slide } from '../paint/slide';
 import type { Graphics, Studio } from '../paint/studio';
 import type { TiledLayer } from '../paint/tiledLayer';
 import type { ValueScale } from '../scales/valueScale';
@@ -36,6 +37,7 @@ export type Supply = Pick<ChartOptions, 'edge' | 'warmUpBars'>;
 export interface Pane extends Band, Pick<Study, 'unit' | 'bounds' | 'guides'> {
   studies: Study[];
   layers: TiledLayer[];
+  slide: Slide | null;
   /** The columns that the scale must hold. */
   ranged: Float64Array[];
   holdsZero: boolean;

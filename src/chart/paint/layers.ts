@@ -20,21 +20,26 @@ export type Nib =
   | 'closeTick'
   | 'column';
 
-/** Picks the rising or the falling bars, by `values` against `over` (zero when null). A tie goes by the bar before. */
+/** Picks the rising or the falling bars, by `values` against `over`, or else zero. A tie goes by the bar before. */
 export interface Side {
   values: Float64Array;
-  over: Float64Array | null;
+  over?: Float64Array;
   rising: boolean;
 }
 
 /** One colour's worth of a pane. Every chart type and indicator is a few of these. */
-export type Layer = { color: string; values: Float64Array } & (
-  | { shape: 'line'; width: number; side: Side | null }
-  | { shape: 'dots'; side: Side | null }
+export type Layer = {
+  color: string;
+  values: Float64Array;
+  to?: Float64Array;
+  side?: Side;
+} & (
+  | { shape: 'line'; width: number }
+  | { shape: 'dots' }
   /** From the line down to the pane's foot, fading out. */
   | { shape: 'area' }
-  /** A box a bar, from `values` to `to` (zero when null). Its stamps overlap, so its colour is opaque. */
-  | { shape: 'marks'; to: Float64Array | null; nib: Nib; side: Side | null }
+  /** A box a bar, from `values` to `to`, or else to zero. Its stamps overlap, so its colour is opaque. */
+  | { shape: 'marks'; nib: Nib }
   /** Between two lines; with `onlyAbove`, only where `values` is the higher. */
   | { shape: 'band'; to: Float64Array; onlyAbove: boolean }
 );
@@ -42,7 +47,7 @@ export type Layer = { color: string; values: Float64Array } & (
 function bothSides(
   theme: Theme,
   values: Float64Array,
-  over: Float64Array | null,
+  over: Float64Array | undefined,
   layersOf: (side: Side, color: string) => Layer[],
 ): Layer[] {
   'worklet';
@@ -54,9 +59,9 @@ function bothSides(
 
 function marks(
   values: Float64Array,
-  to: Float64Array | null,
+  to: Float64Array | undefined,
   nib: Nib,
-  side: Side | null,
+  side: Side | undefined,
   color: string,
 ): Layer {
   'worklet';
@@ -76,7 +81,6 @@ export function priceLayers(
       shape: 'line',
       values: close,
       width: PRICE_LINE_WIDTH,
-      side: null,
       color,
     };
     return type === 'line'
@@ -109,7 +113,7 @@ export function volumeLayers(series: PriceSeries, theme: Theme): Layer[] {
   return bothSides(theme, series.close, series.open, (side, color) => [
     marks(
       series.volume,
-      null,
+      undefined,
       'column',
       side,
       blend(color, theme.colors.surface, VOLUME_OPACITY),
@@ -143,7 +147,7 @@ function layersOfFill(study: Study, fill: Fill, theme: Theme): Layer[] {
 function layersOfTrace(trace: Trace, theme: Theme): Layer[] {
   'worklet';
   const { values, shape } = trace;
-  const layersOf = (side: Side | null, color: string): Layer[] => {
+  const layersOf = (side: Side | undefined, color: string): Layer[] => {
     if (shape === 'line') {
       return [{ shape, values, width: STUDY_LINE_WIDTH, side, color }];
     }
@@ -152,7 +156,7 @@ function layersOfTrace(trace: Trace, theme: Theme): Layer[] {
       : [
           marks(
             values,
-            null,
+            undefined,
             'column',
             side,
             blend(color, theme.colors.surface, COLUMN_OPACITY),
@@ -160,8 +164,8 @@ function layersOfTrace(trace: Trace, theme: Theme): Layer[] {
         ];
   };
   return trace.trend
-    ? bothSides(theme, trace.trend, null, layersOf)
-    : layersOf(null, theme.inks[trace.ink]);
+    ? bothSides(theme, trace.trend, undefined, layersOf)
+    : layersOf(undefined, theme.inks[trace.ink]);
 }
 
 /** The studies' layers around `middle`: tints and columns behind it, lines and dots in front. */

@@ -13,10 +13,10 @@ export interface Run {
   unit: number;
 }
 
-/** Each slot's y, NaN where there is nothing to draw. Null values are all zero. */
+/** Each slot's y, NaN where there is nothing to draw. Without `values`, all are zero. */
 export function heightsOf(
-  values: Float64Array | null,
-  side: Side | null,
+  values: Float64Array | undefined,
+  side: Side | undefined,
   run: Run,
 ): number[] {
   'worklet';

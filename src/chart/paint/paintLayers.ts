@@ -10,7 +10,7 @@ import { buildPath, recordPicture } from './recording';
 import { boxStamps, ringStamps } from './stamps';
 import { paintOf, type Studio } from './studio';
 import { TILE_SLOTS } from './tile';
-import { tileView, type TiledLayer } from './tiledLayer';
+import { tileView, type Reach, type TiledLayer } from './tiledLayer';
 
 const AREA_OPACITY = { top: 0.32, foot: 0.02 };
 const NO_NIB = { width: 0, height: 0, shift: 0 };
@@ -151,7 +151,8 @@ function paintArea(
   path.dispose();
 }
 
-export function paintLayers(frame: Frame, pane: Pane): void {
+/** Paints whole tiles, and says how far that reaches beyond the view. */
+export function paintLayers(frame: Frame, pane: Pane): Reach {
   'worklet';
   const { studio, view } = frame;
   const { width } = frame.scene.layout.plot;
@@ -160,6 +161,7 @@ export function paintLayers(frame: Frame, pane: Pane): void {
   const slotPixels = across * studio.pixelRatio;
   const levelPixels = perLevel * studio.pixelRatio;
   const nibs = nibSizes(slotPixels, studio.pixelRatio);
+  const reach = { least: -Infinity, most: Infinity };
 
   pane.layers.forEach(tiled => {
     const { layer } = tiled;
@@ -167,10 +169,12 @@ export function paintLayers(frame: Frame, pane: Pane): void {
     if (layer.shape === 'marks' && nib.width <= 0) {
       return;
     }
-    tileView(studio.graphics, tiled, view, pane.scale, {
+    const { least, most } = tileView(studio.graphics, tiled, view, pane.scale, {
       width: nib.width / slotPixels,
       height: nib.height / levelPixels,
     });
+    reach.least = Math.max(reach.least, least);
+    reach.most = Math.min(reach.most, most);
     if (tiled.tiles.length === 0) {
       return;
     }
@@ -208,4 +212,5 @@ export function paintLayers(frame: Frame, pane: Pane): void {
         return paintArea(frame, tiled, at, pane);
     }
   });
+  return reach;
 }

@@ -8,8 +8,8 @@ import { paintValueAxis, paneTicks, type Tag } from './axes';
 import { tint } from './colors';
 import { ruleAcross, type Frame } from './frame';
 import { paintLegend, setLegend } from './legend';
-import { paintLayers } from './paintLayers';
 import { keptPicture } from './recording';
+import { paintSlide } from './slide';
 import { paintOf } from './studio';
 
 const POINT_RADIUS = 3;
@@ -127,9 +127,9 @@ export function paintPane(
     paintGuides(inner, pane);
   });
   if (index === 0) {
-    paintLayers(frame, stage.volume);
+    paintSlide(frame, stage.volume);
   }
-  paintLayers(frame, pane);
+  paintSlide(frame, pane);
   if (index === 0) {
     tags.push(
       paintLastPrice(frame, pane, focus),

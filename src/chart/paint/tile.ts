@@ -13,8 +13,8 @@ import type { Graphics } from './studio';
 
 export const TILE_SLOTS = 128;
 
-/** Heights nearer than this share of the pane draw the same. */
-const SAME_HEIGHT = 1e-6;
+/** An indicator that is computed from another first bar rounds differently, by less than this share. */
+const ROUNDING = 1e-10;
 
 /** What all of a layer's tiles are cut to. `pad` is in slots and levels, and one tile starts at `phase`. */
 export interface Cut extends Pick<Run, 'origin' | 'unit' | 'log'> {
@@ -25,8 +25,6 @@ export interface Cut extends Pick<Run, 'origin' | 'unit' | 'log'> {
 /** One layer's outline for a run of slots. */
 export interface Tile {
   start: number;
-  /** What it was cut from: the layer's values, then their other ends if it has any. */
-  heights: number[][];
   path?: SkPath;
   boxes?: SkVertices;
 }
@@ -36,24 +34,6 @@ function joinsPoints(layer: Layer): boolean {
   return layer.shape !== 'marks' && layer.shape !== 'dots';
 }
 
-function heightsFor(
-  layer: Layer,
-  { origin, unit, log }: Cut,
-  start: number,
-): number[][] {
-  'worklet';
-  // What joins its points takes one more, to meet the next tile.
-  const run = {
-    start,
-    end: start + TILE_SLOTS + (joinsPoints(layer) ? 1 : 0),
-    log,
-    origin,
-    unit,
-  };
-  const own = heightsOf(layer.values, 'side' in layer ? layer.side : null, run);
-  return 'to' in layer ? [own, heightsOf(layer.to, null, run)] : [own];
-}
-
 export function cutTile(
   graphics: Graphics,
   layer: Layer,
@@ -61,15 +41,19 @@ export function cutTile(
   start: number,
 ): Tile {
   'worklet';
-  const heights = heightsFor(layer, cut, start);
-  const [from, to] = heights;
+  const { origin, unit, log } = cut;
+  // What joins its points takes one more, to meet the next tile.
+  const end = start + TILE_SLOTS + (joinsPoints(layer) ? 1 : 0);
+  const run = { start, end, log, origin, unit };
+  const from = heightsOf(layer.values, layer.side, run);
   if (!from.some(Number.isFinite)) {
-    return { start, heights };
+    return { start };
   }
   if (layer.shape === 'marks') {
+    const to = heightsOf(layer.to, undefined, run);
     const { corners, triangles } = outlineBoxes(from, to, {
       width: cut.pad.width,
-      height: cut.pad.height / cut.unit,
+      height: cut.pad.height / unit,
     });
     const boxes = graphics.Skia.MakeVertices(
       graphics.VertexMode.Triangles,
@@ -78,31 +62,57 @@ export function cutTile(
       undefined,
       triangles,
     );
-    return { start, heights, boxes };
+    return { start, boxes };
   }
   const path = buildPath(graphics, builder =>
     layer.shape === 'band'
-      ? outlineBand(builder, from, to, layer.onlyAbove)
+      ? outlineBand(
+          builder,
+          from,
+          heightsOf(layer.to, undefined, run),
+          layer.onlyAbove,
+        )
       : outlineLine(builder, from, joinsPoints(layer)),
   );
-  return { start, heights, path };
+  return { start, path };
 }
 
-/** Whether a tile that was cut from other columns is also right for this layer. */
-export function tileFits(tile: Tile, layer: Layer, cut: Cut): boolean {
+/** Whether a column holds what another did, `shift` slots earlier, in a tile and the slot either side of it. */
+function sameValues(
+  now: Float64Array | undefined,
+  before: Float64Array | undefined,
+  start: number,
+  shift: number,
+): boolean {
   'worklet';
-  return heightsFor(layer, cut, tile.start).every((wanted, index) => {
-    const held = tile.heights[index];
-    for (let x = 0; x < wanted.length; x++) {
-      const gap = wanted[x] - held[x];
-      if (
-        gap > SAME_HEIGHT ||
-        gap < -SAME_HEIGHT ||
-        wanted[x] < Infinity !== held[x] < Infinity
-      ) {
+  if (!now || !before || (now === before && shift === 0)) {
+    return now === before;
+  }
+  for (let slot = start - 1; slot <= start + TILE_SLOTS; slot++) {
+    if (now[slot] !== before[slot - shift]) {
+      const value = now[slot];
+      const old = before[slot - shift];
+      const drawn = value < Infinity || old < Infinity;
+      if (drawn && !(Math.abs(value / old - 1) < ROUNDING)) {
         return false;
       }
     }
-    return true;
-  });
+  }
+  return true;
+}
+
+/** Whether the tile now at `start`, which was cut for `before` when it lay `shift` slots earlier, is right for `layer`. */
+export function tileFits(
+  layer: Layer,
+  before: Layer,
+  start: number,
+  shift: number,
+): boolean {
+  'worklet';
+  return (
+    sameValues(layer.values, before.values, start, shift) &&
+    sameValues(layer.to, before.to, start, shift) &&
+    sameValues(layer.side?.values, before.side?.values, start, shift) &&
+    sameValues(layer.side?.over, before.side?.over, start, shift)
+  );
 }

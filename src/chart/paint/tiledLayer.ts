@@ -23,6 +23,12 @@ export interface TiledLayer {
   picture: SkPicture | null;
 }
 
+/** How far a view's right edge can move, either way, before another tile is needed. */
+export interface Reach {
+  least: number;
+  most: number;
+}
+
 export function untiled(layer: Layer): TiledLayer {
   'worklet';
   return {
@@ -77,7 +83,7 @@ export function tileView(
   view: Viewport,
   scale: ValueScale,
   nib: Size,
-): void {
+): Reach {
   'worklet';
   const firstSlot = Math.floor(Math.max(0, view.right - view.count - 1));
   if (!stillServes(tiled.cut, scale, nib)) {
@@ -115,6 +121,11 @@ export function tileView(
     });
     keepTiles(tiled, wanted);
   }
+  const end = firstStart + count * TILE_SLOTS;
+  return {
+    least: firstStart > 0 ? firstStart + 1 + view.count : -Infinity,
+    most: end < layer.values.length ? end : Infinity,
+  };
 }
 
 /** Takes over the tiles that new data leaves unchanged, such as those in view when `shift` older bars arrive. */
@@ -126,16 +137,22 @@ export function inheritTiles(
   'worklet';
   const { layer } = heir;
   if (
-    layer.shape === before.layer.shape &&
-    layer.color === before.layer.color
+    layer.shape !== before.layer.shape ||
+    layer.color !== before.layer.color ||
+    layer.side?.rising !== before.layer.side?.rising
   ) {
-    heir.cut = { ...before.cut, phase: before.cut.phase + shift };
-    heir.tiles = before.tiles
-      .splice(0)
-      .map(tile => ({ ...tile, start: tile.start + shift }));
-    keepTiles(
-      heir,
-      heir.tiles.filter(tile => tileFits(tile, layer, heir.cut)),
-    );
+    return;
+  }
+  heir.cut = before.cut;
+  heir.tiles = before.tiles.splice(0);
+  heir.picture = before.picture;
+  before.picture = null;
+  heir.cut.phase += shift;
+  heir.tiles.forEach(tile => (tile.start += shift));
+  const fitting = heir.tiles.filter(tile =>
+    tileFits(layer, before.layer, tile.start, shift),
+  );
+  if (fitting.length < heir.tiles.length) {
+    keepTiles(heir, fitting);
   }
 }

@@ -4,7 +4,7 @@ import { loadGraphics } from './graphics';
 import { Rig } from './Rig';
 
 export * from './bars';
-export { pixelsOf } from './pixels';
+export { pixelsOf, unlikeBytes } from './pixels';
 export { runsWhere } from './runs';
 
 /** Loads Skia once for a test file, and gives a function that makes rigs on it. */

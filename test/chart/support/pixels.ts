@@ -18,3 +18,15 @@ export function pixelsOf(image) {
   const colorAt = (x, y) => `#${Buffer.from(at(x, y)).toString('hex')}`;
   return { width, height, at, colorAt };
 }
+
+/** How many colour bytes of two images differ plainly. It frees both. */
+export function unlikeBytes(...images) {
+  const [a, b] = images.map(image => image.readPixels());
+  images.forEach(image => image.dispose());
+  let count = 0;
+  for (let index = 0; index < a.length; index++) {
+    const gap = a[index] - b[index];
+    count += gap > 60 || gap < -60 ? 1 : 0;
+  }
+  return count;
+}
