@@ -29,7 +29,7 @@ export function createRepositories(services: Services): Repositories {
   const quietApi = createMarketApi(call =>
     connection.send(call, { quiet: true }),
   );
-  const bars = new BarRepository(api, clock, files);
+  const bars = new BarRepository(api, quietApi, clock, files);
 
   return {
     connection,

@@ -30,6 +30,7 @@ describe('the size cap', () => {
       const api = createMarketApi(call => app.connection.send(call));
       const bars = new BarRepository(
         api,
+        api,
         phone.clock,
         new CacheFiles(phone.files),
         capBytes,

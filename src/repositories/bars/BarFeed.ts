@@ -94,6 +94,7 @@ export class BarFeed extends Observable<BarState> {
         history.refresh(this.compression),
       );
       this.refreshFault = this.pagingFault = null;
+      this.bars.using(this.symbol, history => history.recheck());
     } catch (error) {
       this.refreshFault = isUnknown(error)
         ? 'unknown'

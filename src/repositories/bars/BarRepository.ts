@@ -1,11 +1,10 @@
-import type { MarketApi } from '../../services/marketApi';
 import type { Clock } from '../../services/types';
 import type { Unsubscribe } from '../../types';
 import type { CacheFiles } from '../cache/CacheFiles';
 import { BarFolder, pathOf } from './BarFolder';
 import { BAR_CACHE_BYTES, CacheBudget } from './CacheBudget';
 import { HeldBars } from './HeldBars';
-import { SymbolHistory } from './SymbolHistory';
+import { SymbolHistory, type BarApi } from './SymbolHistory';
 
 interface Lease {
   history: SymbolHistory;
@@ -19,7 +18,8 @@ export class BarRepository {
   private kept = new Set<string>();
 
   constructor(
-    private readonly api: MarketApi,
+    private readonly api: BarApi,
+    private readonly quietApi: BarApi,
     private readonly clock: Clock,
     private readonly files: CacheFiles,
     capBytes = BAR_CACHE_BYTES,
@@ -84,6 +84,6 @@ export class BarRepository {
   private open(symbol: string): SymbolHistory {
     const folder = new BarFolder(this.files, pathOf(symbol));
     const held = new HeldBars(folder, this.budget, this.clock);
-    return new SymbolHistory(symbol, held, this.api, this.clock);
+    return new SymbolHistory(symbol, held, this.api, this.quietApi, this.clock);
   }
 }

@@ -1,13 +1,12 @@
 import PQueue from 'p-queue';
-import type { MarketApi } from '../../services/marketApi';
 import type { Clock } from '../../services/types';
 import type { Connection } from '../Connection';
 import type { BarRepository } from './BarRepository';
-import type { SymbolHistory } from './SymbolHistory';
+import type { BarApi, SymbolHistory } from './SymbolHistory';
 
 const AT_A_TIME = 3;
 /** Well under the backend's rate limit, so that a long list never earns a pause. */
-const FETCHES_PER_ROUND = 60;
+const REQUESTS_PER_ROUND = 60;
 const FRESH_MS = 6 * 60 * 60_000;
 const RETRY_MS = 10 * 60_000;
 
@@ -17,18 +16,24 @@ export class Prefetcher {
   private readonly dueAt = new Map<string, number>();
   private readonly failed = new Set<string>();
   private allowance = 0;
+  private readonly meteredApi: BarApi = {
+    bars: (...page) => {
+      this.allowance--;
+      return this.quietApi.bars(...page);
+    },
+  };
 
   constructor(
     private readonly bars: BarRepository,
     private readonly connection: Connection,
-    private readonly quietApi: MarketApi,
+    private readonly quietApi: BarApi,
     private readonly clock: Clock,
   ) {}
 
   /** Replaces what is left of the last round. Resolves with false when the connection cut this one short. */
   async round(symbols: readonly string[]): Promise<boolean> {
     this.queue.clear();
-    this.allowance = FETCHES_PER_ROUND;
+    this.allowance = REQUESTS_PER_ROUND;
     for (const symbol of symbols.filter(each => this.isDue(each))) {
       this.queue.add(async () => {
         await this.connection.idle();
@@ -69,12 +74,13 @@ export class Prefetcher {
       this.dueAt.set(symbol, fetchedAt + FRESH_MS);
       return;
     }
-    if (this.allowance-- <= 0) {
+    if (this.allowance <= 0) {
       this.dueAt.delete(symbol);
       return;
     }
     try {
-      await history.refresh('D', this.quietApi);
+      await history.refresh('D', this.meteredApi);
+      await history.recheck(this.meteredApi);
       this.dueAt.delete(symbol);
     } catch {
       this.failed.add(symbol);

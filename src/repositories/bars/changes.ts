@@ -1,8 +1,4 @@
-import {
-  COMPRESSIONS,
-  type Compression,
-  type DayNumber,
-} from '../../contract/calendar';
+import type { Compression } from '../../contract/calendar';
 import type { Clock } from '../../services/types';
 import type { PriceSeries } from '../../types';
 import {
@@ -43,9 +39,11 @@ function stamp({ runs, clock }: Work): Pick<Run, 'fetchedAt' | 'edition'> {
   return { fetchedAt: clock.now(), edition: Math.max(0, ...editions) + 1 };
 }
 
-function toRun(work: Work, { series, atStart }: Download): Run {
+export function toRun(work: Work, { series, atStart }: Download): Run {
   const { compression } = series;
-  return { compression, pieces: toPieces(series), atStart, ...stamp(work) };
+  const pieces = toPieces(series);
+  const checkedAt = work.clock.now();
+  return { compression, pieces, atStart, checkedAt, ...stamp(work) };
 }
 
 async function readTail(
@@ -109,32 +107,4 @@ export async function withOlder(work: Work, run: Run): Promise<Run> {
   return older
     ? { ...run, pieces: [...toPieces(older), ...run.pieces] }
     : { ...run, atStart: true };
-}
-
-/** Every held span fetched afresh, and `wanted` back to `since` at least. */
-export async function refetchAll(
-  work: Work,
-  wanted: Compression,
-  since: DayNumber,
-): Promise<Runs> {
-  const downloads: Download[] = [];
-  for (const compression of COMPRESSIONS) {
-    const run = work.runs[compression];
-    const limits = [
-      ...(run ? [run.atStart ? -Infinity : runStart(run)] : []),
-      ...(compression === wanted ? [since] : []),
-    ];
-    if (limits.length > 0) {
-      downloads.push(
-        await download(work.fetchPage, compression, Math.min(...limits)),
-      );
-    }
-  }
-  const [{ series: earliest }, ...later] = downloads;
-  if (later.length > 0 && earliest.day.length > 1) {
-    await confirm(work.fetchPage, earliest);
-  }
-  return Object.fromEntries(
-    downloads.map(each => [each.series.compression, toRun(work, each)]),
-  );
 }

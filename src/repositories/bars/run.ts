@@ -26,6 +26,8 @@ export interface Run {
   atStart: boolean;
   /** When its newest bars were fetched. */
   fetchedAt: number;
+  /** When every one of its bars was last seen at the source. An early cache does not say. */
+  checkedAt?: number;
   /** Highest for the symbol's most recently refreshed run, whatever the clock has done. */
   edition: number;
 }
