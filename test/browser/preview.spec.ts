@@ -1,17 +1,17 @@
-import { Plot } from './plot/Plot';
-import { expect, pointIn, test } from './support';
+import { expect, pointIn, test } from './chart/support';
 
 test('the first tap after a flick on the chart presses its button', async ({
   phone,
+  chart,
 }) => {
-  const plot = await Plot.open(phone, 'SPX');
-  await plot.expectLabel(/daily chart, \d+ bars/);
+  await chart.open('SPX');
+  await chart.expectLabel(/daily chart, \d+ bars/);
   const weekly = await pointIn(phone.button('Weekly'));
 
-  await plot.flick(20, 320);
+  await chart.flick(20, 320);
   await phone.touch.tap(weekly);
 
-  await expect(plot.element).toHaveAttribute('aria-label', /weekly chart/);
+  await chart.expectLabel(/weekly chart/);
 });
 
 test('a list inside a sheet scrolls by touch', async ({ phone }) => {

@@ -1,4 +1,6 @@
-import { expect, pointIn, test } from './chartScreen';
+import { expect, pointIn, REDUCED_MOTION, test } from './support';
+
+test.use(REDUCED_MOTION);
 
 function violetLine(symbol: string, from: string, to: string, tool = 'trend') {
   const points = [
@@ -21,7 +23,7 @@ test('each tool is drawn, moved and deleted by touch, and the chart stays put', 
   page,
 }) => {
   await chart.open('WAVE');
-  const range = await chart.plot.getAttribute('aria-label');
+  const range = await chart.label();
   const box = await chart.plot.boundingBox();
   const start = await pointIn(chart.plot, 0.25, 0.5);
   const end = shifted(start, 140, -160);
@@ -62,7 +64,7 @@ test('each tool is drawn, moved and deleted by touch, and the chart stays put', 
       await expect.poll(() => chart.saved('drawing')).toEqual([]);
     });
   }
-  await expect(chart.plot).toHaveAccessibleName(range);
+  await chart.expectLabel(range);
 });
 
 test('recolouring, new text and deleting are undone and redone in order', async ({
@@ -111,21 +113,19 @@ test('a line keeps its dates through daily, weekly and monthly bars', async ({
   await phone.seed([violetLine('WAVE', '2024-05-01', '2024-05-17')]);
   const stored = await chart.saved('drawing');
   await phone.touch.tap(phone.button('Zoom in'), 8);
-  await expect(chart.plot).toHaveAccessibleName(/ 20 bars/);
+  await chart.expectLabel(/ 20 bars/);
   const daily = await chart.line('violet');
 
-  await chart.press('Weekly');
-  await expect(chart.plot).toHaveAccessibleName(/weekly/);
+  await chart.compress('Weekly');
   const weekly = await chart.line('violet');
   await phone.touch.down(weekly[0]);
-  await expect(chart.readout).toHaveAccessibleName(/^29 Apr 2024/);
+  await chart.expectReadout(/^29 Apr 2024/);
   await phone.touch.move(weekly.at(-1), 2);
   await phone.touch.up();
-  await expect(chart.readout).toHaveAccessibleName(/^13 May 2024/);
+  await chart.expectReadout(/^13 May 2024/);
   await phone.touch.tap(await pointIn(chart.plot, 0.1, 0.1));
 
-  await chart.press('Monthly');
-  await expect(chart.plot).toHaveAccessibleName(/monthly/);
+  await chart.compress('Monthly');
   await phone.touch.tap(middleOf(await chart.line('violet')));
   await expect(phone.button('Delete Trend line')).toBeVisible();
 
@@ -141,7 +141,7 @@ test('an end past the last bar gets a trading date, and panning does not bend th
   await chart.open('EDGE');
   await phone.seed([violetLine('EDGE', '2024-04-16', '2024-05-03')]);
   await phone.touch.tap(phone.button('Zoom in'), 8);
-  await expect(chart.plot).toHaveAccessibleName(/ 20 bars/);
+  await chart.expectLabel(/ 20 bars/);
   const slot = (await chart.plot.boundingBox()).width / 20;
   const blank = await pointIn(chart.plot, 0.8, 0.1);
   const panLeft = points => phone.touch.drag(blank, shifted(blank, -points, 0));
@@ -157,7 +157,7 @@ test('an end past the last bar gets a trading date, and panning does not bend th
 
   const before = await chart.line('violet');
   await panLeft(36);
-  await expect(chart.plot).toHaveAccessibleName(/bars, 1[78] Apr 2024 to/);
+  await chart.expectLabel(/bars, 1[78] Apr 2024 to/);
   const after = await chart.line('violet');
   const heightAt = (traced, x) => traced.find(point => point.x >= x).y;
   for (const x of [10, 120, 240]) {
@@ -201,7 +201,7 @@ test('a horizontal line follows a split, through a cleared cache and restarts', 
 
   async function expectLineAt120() {
     await chart.open('SPLIT');
-    await expect(chart.readout).toHaveAccessibleName(/Close 114.44/);
+    await chart.expectReadout(/Close 114.44/);
     expect(
       Math.abs(middleOf(await chart.line('indigo')).y - level.y),
     ).toBeLessThan(2);

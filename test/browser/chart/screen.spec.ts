@@ -1,5 +1,7 @@
-import { formatPrice } from '../../src/utils/format';
-import { expect, PRICES, test, workspace } from './chartScreen';
+import { formatPrice } from '../../../src/utils/format';
+import { expect, PRICES, REDUCED_MOTION, test, workspace } from './support';
+
+test.use(REDUCED_MOTION);
 
 test('Acceptance 3: Disallowed chart type for currency', async ({
   phone,
@@ -25,9 +27,7 @@ test('Acceptance 3: Disallowed chart type for currency', async ({
 test('Acceptance 5: Weekly bars', async ({ chart }) => {
   await chart.open('WAVE');
   await chart.press('Weekly');
-  await expect(chart.plot).toHaveAccessibleName(
-    /^WAVE weekly .* to 27 May 2024$/,
-  );
+  await chart.expectLabel(/^WAVE weekly .* to 27 May 2024$/);
 
   for (const [weeksBack, monday] of ['27 May', '20 May', '13 May'].entries()) {
     const days = PRICES.WAVE.slice(-5 * (weeksBack + 1)).slice(0, 5);
@@ -37,7 +37,7 @@ test('Acceptance 5: Weekly bars', async ({ chart }) => {
       Math.min(...days.map(day => day.low)),
       days[4].close,
     ].map(price => formatPrice(price));
-    await expect(chart.readout).toHaveAccessibleName(
+    await chart.expectReadout(
       new RegExp(
         `^${monday} 2024, Open ${open}, High ${high}, Low ${low}, Close ${close}, Volume 5.00K`,
       ),
@@ -55,13 +55,14 @@ test('a workspace outlives a restart, and Save tells the truth', async ({
   await chart.press('Zoom in', 'Daily');
   expect(await chart.saved('workspace')).toEqual([]);
 
-  await chart.choose('Theme', 'Dark');
+  await phone.button('Theme').tap();
+  await chart.option('Dark').tap();
   await phone.button('Chart type').tap();
   await page.getByRole('switch', { name: 'Log scale' }).tap();
   await chart.option('Area').tap();
   await chart.press('Monthly');
   await phone.restart();
-  await expect(chart.plot).toHaveAccessibleName(/^WAVE monthly/);
+  await chart.expectLabel(/^WAVE monthly/);
   expect(await chart.saved('workspace')).toMatchObject([
     { symbol: 'WAVE', theme: 'dark', chartType: 'area', logScale: true },
   ]);
@@ -89,7 +90,7 @@ test('Go to shows a range on a compression that holds it', async ({
     ['1M', /daily chart, \d+ bars, 30 Apr 2024 to 31 May 2024$/],
   ] as const) {
     await chart.press('Go to', range);
-    await expect(chart.plot).toHaveAccessibleName(shown);
+    await chart.expectLabel(shown);
   }
 });
 
@@ -106,7 +107,7 @@ test('Go to shows progress on a long load, can be cancelled, and says why it sto
     page.getByRole('progressbar', { name: 'Loading older bars' }),
   ).toBeVisible();
   await chart.press('Cancel', 'Close');
-  await expect(chart.plot).toHaveAccessibleName(/to 31 May 2024$/);
+  await chart.expectLabel(/to 31 May 2024$/);
 
   await phone.airplaneMode(true);
   await phone.restart();

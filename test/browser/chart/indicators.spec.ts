@@ -1,7 +1,16 @@
-import { computeIndicator } from '../../src/indicators';
-import { formatDate } from '../../src/utils/formatDate';
-import { toSeries } from '../../src/utils/series';
-import { expect, pointIn, PRICES, test, workspace } from './chartScreen';
+import { computeIndicator } from '../../../src/indicators';
+import { formatDate } from '../../../src/utils/formatDate';
+import { toSeries } from '../../../src/utils/series';
+import {
+  expect,
+  pointIn,
+  PRICES,
+  REDUCED_MOTION,
+  test,
+  workspace,
+} from './support';
+
+test.use(REDUCED_MOTION);
 
 const indicator = (id: string, params = {}) => ({ id, params, pane: 0 });
 
@@ -16,9 +25,9 @@ test('Acceptance 4: Indicator sub-pane', async ({ phone, chart, page }) => {
   expect(Math.min(...line.map(({ y }) => y))).toBeGreaterThan(middle.y);
 
   await phone.touch.longPress(await pointIn(chart.plot, 0.5, 0.3));
-  await expect(chart.readout).toHaveAccessibleName(/^\d+ (Mar|Apr) 2024/);
+  await chart.expectReadout(/^\d+ (Mar|Apr) 2024/);
   const [, date, value] = /^(.+?),.*RSI 14: ([\d.]+)$/.exec(
-    await chart.readout.getAttribute('aria-label'),
+    await chart.readoutLabel(),
   );
   const bar = PRICES.WAVE.findIndex(day => formatDate(day.date) === date);
   const { rsi } = computeIndicator('rsi', {}, toSeries(PRICES.WAVE, 'D'));
@@ -59,7 +68,7 @@ test('indicators are set up, added twice and removed, and a fifth sub-pane is re
   await period.fill('7');
   await chart.press('Apply');
   await phone.restart();
-  await expect(chart.readout).toHaveAccessibleName(
+  await chart.expectReadout(
     /SMA 20: 105.00, RSI 7: [^,]+, ATR 14: [^,]+, OBV: [^,]+, SMA 450: Not enough data$/,
   );
 });
@@ -81,7 +90,7 @@ test('EMA 200 has settled at the left edge, so older pages cannot move it', asyn
 
   const { date } = PRICES.LONG.at(-700);
   await chart.goToDate(date);
-  await expect(chart.readout).toHaveAccessibleName(
+  await chart.expectReadout(
     new RegExp(`^${formatDate(date)},.*EMA 200: ${settled}$`),
   );
 });
@@ -113,7 +122,7 @@ test.describe('on a screen where a thin line has its full colour', () => {
 
     // Prices fall, so at the left edge the cloud lies far above every bar in view.
     await phone.touch.pinch(await pointIn(chart.plot, 0.65, 0.5), 40, 160);
-    await expect(chart.plot).toHaveAccessibleName(/, 2\d bars, /);
+    await chart.expectLabel(/, 2\d bars, /);
     const cloud = await chart.line('red');
     expect(cloud[0].x - plot.x).toBeLessThan(10);
     expect(cloud.at(-1).x - plot.x).toBeGreaterThan(plot.width - 10);

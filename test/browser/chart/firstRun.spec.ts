@@ -1,4 +1,3 @@
-import { Plot } from './plot/Plot';
 import { expect, test } from './support';
 
 // The network is really cut here, so the page itself has to come from the preview's worker.
@@ -20,41 +19,39 @@ function pageFilesNotKept(page) {
 
 test('add SPX, scroll back to 2000, zoom, cut the network and see the same bars', async ({
   phone,
+  chart,
   page,
   context,
   backend,
 }) => {
   test.slow();
-  const plot = new Plot(phone);
-  const barsInView = async () =>
-    Number(/(\d+) bars/.exec(await plot.label())[1]);
+  const barsInView = () => chart.barsInView();
 
   /** Zooms right out, flicks to the oldest bar, and reads both ends of the view with the crosshair. */
   async function readStartOfHistory() {
-    await plot.expectLabel(/to 17 Apr 2020$/);
-    await plot.measure();
+    await chart.expectLabel(/to 17 Apr 2020$/);
+    await chart.shown();
     while ((await barsInView()) < 500) {
       const before = await barsInView();
       await phone.button('Zoom out').tap();
       await expect.poll(barsInView).toBeGreaterThan(before);
     }
     while (!(await phone.text('Start of history').isVisible())) {
-      await plot.flick(20, 320);
+      await chart.flick(20, 320);
       await phone.touch.hold(GLIDE_MS);
     }
-    await plot.expectLabel(/500 bars, 3 Jan 2000 to/);
+    await chart.expectLabel(/500 bars, 3 Jan 2000 to/);
 
-    await phone.touch.down(...plot.at(200));
-    await expect(plot.readout).toHaveAttribute('aria-label', /^\d+ \w+ 2000/);
-    await phone.touch.move(plot.at(2));
-    await expect(plot.readout).toHaveAttribute(
-      'aria-label',
+    await phone.touch.down(...chart.at(200));
+    await chart.expectReadout(/^\d+ \w+ 2000/);
+    await phone.touch.move(chart.at(2));
+    await chart.expectReadout(
       /^3 Jan 2000, Open 1,469.25, High 1,478.00, Low 1,438.36, Close 1,455.22/,
     );
-    await phone.touch.move(plot.at(plot.box.width - 2));
-    await expect(plot.readout).toHaveAttribute('aria-label', /^\d+ \w+ 2001/);
-    await plot.letGo();
-    return [await plot.label(), await plot.readout.getAttribute('aria-label')];
+    await phone.touch.move(chart.at(chart.box.width - 2));
+    await chart.expectReadout(/^\d+ \w+ 2001/);
+    await chart.letGo();
+    return [await chart.label(), await chart.readoutLabel()];
   }
 
   await phone.open();
@@ -66,11 +63,11 @@ test('add SPX, scroll back to 2000, zoom, cut the network and see the same bars'
   await phone.button(/^SPX/).tap();
   await expect(phone.button('Add symbol')).toBeVisible();
   await phone.button(/^SPX/).tap();
-  await plot.expectLabel(/^SPX daily chart, \d+ bars/);
-  await plot.measure();
+  await chart.expectLabel(/^SPX daily chart, \d+ bars/);
+  await chart.shown();
 
   const opening = await barsInView();
-  await phone.touch.pinch(plot.at(170)[0], 60, 300, 12);
+  await phone.touch.pinch(chart.at(170)[0], 60, 300, 12);
   await expect.poll(barsInView).toBeLessThan(opening / 2);
   await phone.button('Latest').tap();
 

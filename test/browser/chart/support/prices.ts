@@ -1,6 +1,6 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { weekdays } from '../../chart/support/bars';
+import { weekdays } from '../../../chart/support/bars';
 
 function weekdayBars(
   count: number,

@@ -1,14 +1,17 @@
-import { test as base } from '../support';
+import { test as base } from '../../support';
 import { ChartPage } from './ChartPage';
 import { writePrices } from './prices';
 
-export { expect, pointIn } from '../support';
+export { expect, pointIn } from '../../support';
 export { PRICES } from './prices';
+export { serveBars } from './serveBars';
+
+/** For `test.use`: sheets then open at once, which saves most of a test's time. */
+export const REDUCED_MOTION = {
+  contextOptions: { reducedMotion: 'reduce' },
+} as const;
 
 export const test = base.extend<{ chart: ChartPage }>({
-  // Sheets then open at once, which saves most of these tests' time.
-  contextOptions: { reducedMotion: 'reduce' },
-
   async marketFiles({}, provide, info) {
     const folder = info.outputPath('prices');
     writePrices(folder);
