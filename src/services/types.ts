@@ -93,7 +93,10 @@ export interface CrashReporter {
 
 export interface ArticleViewProps {
   url: string;
+  /** Hears the address of each page that the reader moves to. */
+  onVisit?(url: string): void;
   onLoad(): void;
+  /** The view is of no more use: mount a new one to try again. */
   onError(): void;
 }
 

@@ -1,27 +1,49 @@
-import { useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
+import { BackHandler } from 'react-native';
 import { WebView } from 'react-native-webview';
-import { webHost } from '../../utils/webHost';
 import type { ArticleViewProps } from '../types';
+import { articleRules } from './articleRules';
 
-const isWebPage = (url: string) => webHost(url) !== null;
+export function ArticleWebView({
+  url,
+  onVisit,
+  onLoad,
+  onError,
+}: ArticleViewProps) {
+  const view = useRef<WebView>(null);
+  const canGoBack = useRef(false);
 
-/** A link outside this list is handed to whichever app claims it, so the list lets all through to be judged here. */
-const EVERY_ORIGIN = ['*'];
+  // Android's back key retraces followed links first. The app bar's Back always leaves.
+  useFocusEffect(
+    useCallback(() => {
+      const key = BackHandler.addEventListener('hardwareBackPress', () => {
+        const retraces = canGoBack.current;
+        // The web view skips pages that only redirected, and may then stay put. The next press leaves.
+        canGoBack.current = false;
+        if (retraces) {
+          view.current?.goBack();
+        }
+        return retraces;
+      });
+      return () => key.remove();
+    }, []),
+  );
 
-export function ArticleWebView({ url, onLoad, onError }: ArticleViewProps) {
-  const [followedLink, setFollowedLink] = useState<string>();
   return (
     <WebView
-      source={{ uri: followedLink ?? url }}
-      originWhitelist={EVERY_ORIGIN}
-      onShouldStartLoadWithRequest={request => isWebPage(request.url)}
-      onOpenWindow={({ nativeEvent: { targetUrl } }) =>
-        isWebPage(targetUrl) && setFollowedLink(targetUrl)
-      }
+      {...articleRules({
+        runInPage: script => view.current?.injectJavaScript(script),
+        onError,
+      })}
+      ref={view}
+      source={{ uri: url }}
       onLoad={onLoad}
-      onError={onError}
-      onContentProcessDidTerminate={onError}
-      onRenderProcessGone={onError}
+      onNavigationStateChange={page => {
+        canGoBack.current = page.canGoBack;
+        onVisit?.(page.url);
+      }}
+      allowsBackForwardNavigationGestures
       allowsInlineMediaPlayback
     />
   );
