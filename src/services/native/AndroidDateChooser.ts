@@ -1,31 +1,29 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { useEffect, useEffectEvent } from 'react';
+import noop from 'lodash/noop';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { localDate } from '../../utils/formatDate';
 import type { DateChooserProps } from '../types';
 import { pickerRange } from './pickerRange';
 
-/** The library's component would reset its dialog whenever a parent rendered with new callbacks. */
-export function AndroidDateChooser({
-  value,
-  latest,
-  onChoose,
-  onDismiss,
-}: DateChooserProps): null {
-  const choose = useEffectEvent(onChoose);
-  const dismiss = useEffectEvent(onDismiss);
+/** Opens the dialog once. The library's component would reset it whenever a parent rendered with new props. */
+export function AndroidDateChooser(props: DateChooserProps): null {
+  const [range] = useState(() => pickerRange(props));
+  const choose = useEffectEvent(props.onChoose);
+  const dismiss = useEffectEvent(props.onDismiss);
 
   useEffect(() => {
     DateTimePickerAndroid.open({
-      ...pickerRange({ value, latest }),
+      ...range,
       mode: 'date',
       onValueChange: (_event, instant) => choose(localDate(instant.getTime())),
       onDismiss: () => dismiss(),
       onError: () => dismiss(),
     });
     return () => {
-      DateTimePickerAndroid.dismiss('date');
+      // It rejects when the activity has gone, and the dialog with it.
+      DateTimePickerAndroid.dismiss('date').catch(noop);
     };
-  }, [value, latest]);
+  }, [range]);
 
   return null;
 }

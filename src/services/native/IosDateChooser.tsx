@@ -1,6 +1,6 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
-import { Button, Modal, View } from 'react-native';
+import { Button, Modal, useWindowDimensions, View } from 'react-native';
 import { localDate } from '../../utils/formatDate';
 import type { DateChooserProps } from '../types';
 import { pickerRange } from './pickerRange';
@@ -14,8 +14,16 @@ export function IosDateChooser({
   onDismiss,
 }: DateChooserProps) {
   const [date, setDate] = useState(value);
+  const { width, height } = useWindowDimensions();
+  const landscape = width > height;
   return (
-    <Modal transparent animationType="fade" onRequestClose={onDismiss}>
+    <Modal
+      transparent
+      animationType="fade"
+      // Left alone, a modal turns the chart upright.
+      supportedOrientations={[landscape ? 'landscape' : 'portrait']}
+      onRequestClose={onDismiss}
+    >
       <View style={styles.scrim} onTouchEnd={onDismiss} />
       <View style={styles.sheet}>
         <View style={styles.buttons}>
@@ -25,7 +33,8 @@ export function IosDateChooser({
         <DateTimePicker
           {...pickerRange({ value: date, latest })}
           mode="date"
-          display="inline"
+          // A month's grid is taller than a phone on its side.
+          display={landscape ? 'spinner' : 'inline'}
           onValueChange={(_event, instant) =>
             setDate(localDate(instant.getTime()))
           }

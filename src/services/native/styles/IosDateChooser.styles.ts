@@ -3,6 +3,9 @@ import { themes } from '../../../theme';
 
 const { colors, disabledOpacity, radius, space } = themes.light;
 
+/** Keeps the buttons clear of the notch in landscape. */
+const WIDEST = 480;
+
 // The picker follows the system's appearance, so its sheet does too.
 export const styles = StyleSheet.create({
   scrim: {
@@ -11,6 +14,9 @@ export const styles = StyleSheet.create({
     opacity: disabledOpacity,
   },
   sheet: {
+    width: '100%',
+    maxWidth: WIDEST,
+    alignSelf: 'center',
     marginTop: 'auto',
     alignItems: 'center',
     paddingBottom: space.xl,
