@@ -7,17 +7,9 @@ export interface Connectivity extends Signal {
   recheck(): Promise<unknown>;
 }
 
-export function createConnectivity(
-  backendUrl: string,
-  visible: Signal,
-): Connectivity {
-  NetInfo.configure({
-    // Left alone, NetInfo probes an address of Google's.
-    reachabilityUrl: `${backendUrl}/health`,
-    reachabilityTest: async response => response.ok,
-    // The app's own calls already show whether the backend answers.
-    reachabilityShouldRun: () => false,
-  });
+export function createConnectivity(visible: Signal): Connectivity {
+  // Left alone, NetInfo probes an address of Google's. The app's own calls already show whether the backend answers.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
 
   // Unknown counts as online: a call that fails says more than one never made.
   const online = createCell(true);

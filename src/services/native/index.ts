@@ -1,7 +1,8 @@
 import * as NativeFiles from '@dr.pogodin/react-native-fs';
+import * as Notifee from '@notifee/react-native';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import trimEnd from 'lodash/trimEnd';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 import type { Services } from '../types';
 import { AndroidDateChooser } from './AndroidDateChooser';
@@ -26,7 +27,7 @@ export function createPhoneServices(settings: BuildSettings): Services {
   const url = trimEnd(settings.backendUrl, '/');
   const keyValue = createAsyncStorage('longwick');
   const visible = createVisibility();
-  const online = createConnectivity(url, visible);
+  const online = createConnectivity(visible);
   return {
     backend: { url, fetch: fetchWithoutTimers },
     files: createPhoneFiles(NativeFiles),
@@ -35,7 +36,7 @@ export function createPhoneServices(settings: BuildSettings): Services {
     visible,
     clock: { now: Date.now },
     tokens: keychainTokens,
-    notifier: createNotifier(keyValue),
+    notifier: createNotifier(Notifee, { Platform, Linking, keyValue }),
     background: createBackgroundChecks(BackgroundFetch, {
       os: Platform.OS,
       visible,

@@ -1,32 +1,31 @@
-import notifee, {
-  AndroidImportance,
-  AuthorizationStatus,
-  EventType,
-  type Event,
-} from '@notifee/react-native';
+import type * as Notifee from '@notifee/react-native';
 import escape from 'lodash/escape';
 import { nanoid } from 'nanoid/non-secure';
-import { Linking, Platform } from 'react-native';
+import type * as ReactNative from 'react-native';
 import { themes } from '../../theme';
 import type { KeyValueStore, NotificationPermission, Notifier } from '../types';
 import { createNotificationTaps } from './notificationTaps';
 
-const CHANNEL = {
-  id: 'price-alerts',
-  name: 'Price alerts',
-  importance: AndroidImportance.HIGH,
-  sound: 'default',
-};
+const CHANNEL = { id: 'price-alerts', name: 'Price alerts', sound: 'default' };
 const ASKED_KEY = 'notification-permission-asked';
 const ANDROID_13 = 33;
 
-/** On Android, Notifee reads a title and a body as HTML. */
-const asPlainText = (text: string) =>
-  Platform.OS === 'android' ? escape(text) : text;
+interface Phone extends Pick<typeof ReactNative, 'Linking' | 'Platform'> {
+  keyValue: KeyValueStore;
+}
 
-export function createNotifier(keyValue: KeyValueStore): Notifier {
+export function createNotifier(
+  library: typeof Notifee,
+  { Linking, Platform, keyValue }: Phone,
+): Notifier {
+  const { AndroidImportance, AuthorizationStatus, EventType } = library;
+  const notifee = library.default;
+  /** On Android, Notifee reads a title and a body as HTML. */
+  const asPlainText = (text: string) =>
+    Platform.OS === 'android' ? escape(text) : text;
+
   const taps = createNotificationTaps();
-  async function onEvent({ type, detail }: Event) {
+  async function onEvent({ type, detail }: Notifee.Event) {
     if (type === EventType.PRESS) {
       taps.report(detail.notification);
     }
@@ -66,7 +65,10 @@ export function createNotifier(keyValue: KeyValueStore): Notifier {
         data: { symbol, delivery: nanoid() },
         ios: { sound: 'default' },
         android: {
-          channelId: await notifee.createChannel(CHANNEL),
+          channelId: await notifee.createChannel({
+            ...CHANNEL,
+            importance: AndroidImportance.HIGH,
+          }),
           smallIcon: 'ic_notification',
           color: themes.light.colors.accentStrong,
           // Without this, a tap does not open the app.
