@@ -85,7 +85,7 @@ export function tileView(
   nib: Size,
 ): Reach {
   'worklet';
-  const firstSlot = Math.floor(Math.max(0, view.right - view.count - 1));
+  const left = Math.floor(view.right - view.count - 1);
   if (!stillServes(tiled.cut, scale, nib)) {
     keepTiles(tiled, []);
     const pad = {
@@ -97,12 +97,12 @@ export function tileView(
       unit: scale.high - scale.low,
       log: scale.log,
       // Starting at the view's edge takes the fewest tiles.
-      phase: firstSlot,
+      phase: left,
       pad,
     };
   }
   const { layer, tiles, cut } = tiled;
-  const first = Math.floor((firstSlot - cut.phase) / TILE_SLOTS);
+  const first = Math.floor((Math.max(0, left) - cut.phase) / TILE_SLOTS);
   const last = Math.floor(
     (Math.min(layer.values.length - 1, view.right) - cut.phase) / TILE_SLOTS,
   );
