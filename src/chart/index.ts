@@ -3,4 +3,3 @@ export { ChartPlot } from './components/ChartPlot';
 export { ChartReadout } from './components/ChartReadout';
 export { TOOLS } from './drawings/tools';
 export { useChart, type Chart } from './useChart';
-export { MAX_BARS } from './view/viewport';

@@ -61,7 +61,6 @@ export interface ChartOptions {
 }
 
 export interface ChartCommands {
-  showLatest(): void;
   /** Centres the bar that holds `date`, or the nearest, and puts the crosshair on it. */
   showDate(date: CalendarDate): void;
   /** Shows from `date` to the latest bar, as far as the zoom limits allow. */

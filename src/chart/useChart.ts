@@ -6,7 +6,7 @@ import {
   type CalendarDate,
 } from '../contract/calendar';
 import { toAnchors, toSketch } from './drawings/pins';
-import { aimFor, showLatest } from './engine/commands';
+import { aimFor } from './engine/commands';
 import { setScene } from './engine/scene';
 import { setMarkup, setSupply } from './engine/settings';
 import type { Goal, Message, Rest, Scene } from './engine/state';
@@ -81,7 +81,6 @@ export function useChart(options: ChartOptions): Chart {
     const aim = (kind: Goal['kind']) => (date: CalendarDate) =>
       link.run(aimFor, { kind, day: toDayNumber(date) });
     return {
-      showLatest: () => link.runStaged(showLatest),
       showDate: aim('date'),
       showSince: aim('since'),
     };

@@ -21,7 +21,7 @@ export type Motion =
   | { kind: 'spring'; speed: number }
   | { kind: 'travel'; from: Viewport; to: Viewport; elapsed: number };
 
-export interface Step {
+interface Step {
   view: Viewport;
   motion: Motion | null;
 }
