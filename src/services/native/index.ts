@@ -4,6 +4,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import trimEnd from 'lodash/trimEnd';
 import { Linking, Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
+import * as Keychain from 'react-native-keychain';
 import type { Services } from '../types';
 import { AndroidDateChooser } from './AndroidDateChooser';
 import { ArticleWebView } from './ArticleWebView';
@@ -14,7 +15,7 @@ import { fetchWithoutTimers } from './fetchWithoutTimers';
 import { createPhoneFiles } from './files';
 import { IosDateChooser } from './IosDateChooser';
 import { createNotifier } from './notifier';
-import { keychainTokens } from './tokens';
+import { createKeychainTokens } from './tokens';
 import { createVisibility } from './visibility';
 
 interface BuildSettings {
@@ -35,7 +36,7 @@ export function createPhoneServices(settings: BuildSettings): Services {
     online,
     visible,
     clock: { now: Date.now },
-    tokens: keychainTokens,
+    tokens: createKeychainTokens(Keychain),
     notifier: createNotifier(Notifee, { Platform, Linking, keyValue }),
     background: createBackgroundChecks(BackgroundFetch, {
       os: Platform.OS,
