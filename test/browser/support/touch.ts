@@ -7,7 +7,7 @@ export interface Point {
 }
 
 /** A point on the screen, or the middle of an element. */
-export type Place = Point | Locator;
+type Place = Point | Locator;
 
 const FRAME_MS = 16;
 const STEPS = 6;
