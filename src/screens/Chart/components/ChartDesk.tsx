@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ChartPlot, ChartReadout, useChart } from '../../../chart';
-import { useStyles, useTheme } from '../../../components';
+import { ToastBar, useStyles, useTheme } from '../../../components';
 import type { Compression } from '../../../contract/calendar';
 import { useBarHistory } from '../../../hooks/useBarHistory';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
@@ -87,6 +87,7 @@ export function ChartDesk({ symbol, look }: Props) {
             stale={history.stale}
           />
         )}
+        <ToastBar />
         <View style={styles.body}>
           <ChartPlot chart={chart} />
           {!series && (
