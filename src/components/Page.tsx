@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppBar, AppBarTitle, type AppBarTitleProps } from './AppBar';
 import { FocusedField, useFieldInView } from './fields/fieldInView';
 import { pageStyles } from './styles/Page.styles';
+import { ToastBar } from './ToastBar';
 import { usePullToRefresh } from './usePullToRefresh';
 import { useStyles } from './useStyles';
 
@@ -18,11 +19,19 @@ interface PageProps extends AppBarTitleProps {
   actions?: ReactNode;
   /** A row of buttons that stays in view, above the keyboard too. */
   footer?: ReactNode;
+  /** An ad's place. It holds still when a toast comes or goes, so that it draws no stray taps. */
+  banner?: ReactNode;
   children: ReactNode;
 }
 
 /** A screen's frame. Above the tabs it has a Back button, and keeps clear of the home bar and the keyboard. */
-export function Page({ actions, footer, children, ...title }: PageProps) {
+export function Page({
+  actions,
+  footer,
+  banner,
+  children,
+  ...title
+}: PageProps) {
   const styles = useStyles(pageStyles);
   const insets = useSafeAreaInsets();
   const aboveTabs = useContext(BottomTabBarHeightContext) === undefined;
@@ -39,6 +48,8 @@ export function Page({ actions, footer, children, ...title }: PageProps) {
         {actions}
       </AppBar>
       <View style={styles.body}>{children}</View>
+      <ToastBar />
+      {banner}
       <View
         style={[Boolean(footer) && styles.footer, { paddingBottom: homeBar }]}
       >

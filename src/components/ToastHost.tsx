@@ -1,66 +1,46 @@
-import { useCallback, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform, useWindowDimensions } from 'react-native';
-import { Snackbar } from 'react-native-paper';
+import uniqueId from 'lodash/uniqueId';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { createRequiredContext } from '../utils/createRequiredContext';
-import { feedbackStyles } from './styles/feedback.styles';
+import { CurrentToast, type Toast } from './ToastBar';
 import type { Action } from './types';
-import { useStyles } from './useStyles';
 
 const READ_MS = 3000;
+const MS_PER_CHARACTER = 80;
 const ACT_MS = 6000;
 
 type ShowToast = (message: string, action?: Action) => void;
 
-interface Toast {
-  serial: number;
-  message: string;
-  action?: Action;
-}
-
 const [ToastProvider, useToast] = createRequiredContext<ShowToast>('Toast');
 export { useToast };
 
-/** Shows one brief message at a time. It outlives the screen that asked for it. */
+function lifetimeOf({ message, action }: Toast): number {
+  return Math.max(action ? ACT_MS : READ_MS, message.length * MS_PER_CHARACTER);
+}
+
+/** Holds one brief message at a time, so that it outlives the screen that asked for it. `ToastBar` shows it. */
 export function ToastHost({ children }: { children: ReactNode }) {
-  const styles = useStyles(feedbackStyles);
-  const { width, height } = useWindowDimensions();
-  const landscape = width > height;
   const [toast, setToast] = useState<Toast | null>(null);
 
   const show = useCallback<ShowToast>((message, action) => {
-    setToast(last => ({ serial: (last?.serial ?? 0) + 1, message, action }));
+    const dismiss = () => setToast(null);
+    setToast({ key: uniqueId(), message, action, dismiss });
     // iOS has no live regions.
     if (Platform.OS === 'ios') {
       AccessibilityInfo.announceForAccessibility(message);
     }
   }, []);
 
+  useEffect(() => {
+    if (toast) {
+      const timer = setTimeout(toast.dismiss, lifetimeOf(toast));
+      return () => clearTimeout(timer);
+    }
+  }, [toast]);
+
   return (
     <ToastProvider value={show}>
-      {children}
-      {toast && (
-        <Snackbar
-          key={toast.serial}
-          visible
-          testID="toast"
-          duration={toast.action ? ACT_MS : READ_MS}
-          action={
-            toast.action && {
-              ...toast.action,
-              contentStyle: styles.toastAction,
-              labelStyle: styles.toastActionLabel,
-            }
-          }
-          onDismiss={() => setToast(now => (now === toast ? null : now))}
-          pointerEvents={toast.action ? 'box-none' : 'none'}
-          wrapperStyle={
-            landscape ? styles.toastPlaceLandscape : styles.toastPlace
-          }
-          style={[styles.toast, landscape && styles.toastLandscape]}
-        >
-          {toast.message}
-        </Snackbar>
-      )}
+      <CurrentToast value={toast}>{children}</CurrentToast>
     </ToastProvider>
   );
 }

@@ -1,21 +1,11 @@
 import { StyleSheet } from 'react-native';
 import type { Theme } from '../../theme';
-import { ADD_BUTTON_CLEARANCE } from './ActionButton.styles';
 
 const BADGE = 72;
 const MESSAGE_WIDTH = 300;
 const ACTION_WIDTH = 160;
-const LANDSCAPE_TOAST_WIDTH = 360;
-/** The most that lies under an add button, which a toast must not cover. */
-const TABS_AND_BANNER = 100;
 
-export const feedbackStyles = ({
-  colors,
-  font,
-  radius,
-  space,
-  touchTarget,
-}: Theme) =>
+export const feedbackStyles = ({ colors, radius, space }: Theme) =>
   StyleSheet.create({
     notice: {
       flexDirection: 'row',
@@ -59,14 +49,4 @@ export const feedbackStyles = ({
     },
     message: { maxWidth: MESSAGE_WIDTH },
     statusAction: { marginTop: space.md, minWidth: ACTION_WIDTH },
-    toastPlace: { bottom: TABS_AND_BANNER + ADD_BUTTON_CLEARANCE },
-    toast: { marginHorizontal: space.md, borderRadius: radius.md },
-    // In landscape only the chart's toolbar lies under it.
-    toastPlaceLandscape: { bottom: touchTarget },
-    toastLandscape: { alignSelf: 'center', width: LANDSCAPE_TOAST_WIDTH },
-    toastAction: { minHeight: touchTarget, paddingHorizontal: space.sm },
-    toastActionLabel: {
-      fontFamily: font.bold,
-      textDecorationLine: 'underline',
-    },
   });

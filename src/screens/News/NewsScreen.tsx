@@ -27,7 +27,7 @@ export function NewsScreen() {
   const watched = useAppSelector(selectWatchedSymbols);
 
   return (
-    <Page title="News">
+    <Page title="News" banner={<AdSlot />}>
       <View style={styles.scopes}>
         <Segments
           label="News about"
@@ -51,7 +51,6 @@ export function NewsScreen() {
           <Headlines key={scope} symbols={scope === 'watched' ? watched : []} />
         )}
       </View>
-      <AdSlot />
     </Page>
   );
 }

@@ -13,14 +13,13 @@ export function WatchScreen() {
       {list ? (
         <ListPage list={list} newList={newList.action} />
       ) : (
-        <Page title="Watch">
+        <Page title="Watch" banner={<AdSlot />}>
           <EmptyView
             icon="playlist-plus"
             title="Create your first list"
             message="Keep the stocks and currency pairs you follow one tap from their charts."
             action={newList.action}
           />
-          <AdSlot />
         </Page>
       )}
       {newList.sheets}

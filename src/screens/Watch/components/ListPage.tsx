@@ -52,6 +52,7 @@ export function ListPage({ list, newList }: Props) {
       title={list.name}
       subtitle={listSummary(items.length, sort)}
       picker={{ label: 'List', onPress: () => setSheet('lists') }}
+      banner={<AdSlot />}
       actions={
         items.length > 0 && (
           <IconButton
@@ -76,7 +77,6 @@ export function ListPage({ list, newList }: Props) {
         )}
         <AddButton label="Add symbol" onPress={search} />
       </View>
-      <AdSlot />
 
       <ListPicker
         open={sheet === 'lists'}
