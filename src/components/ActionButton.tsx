@@ -1,22 +1,30 @@
-import type { StyleProp, ViewStyle } from 'react-native';
-import { Button as PaperButton } from 'react-native-paper';
-import type { IconName } from './Icon';
+import {
+  ActivityIndicator,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
 import { buttonStyles } from './styles/ActionButton.styles';
 import { useTheme } from './ThemeScope';
+import { Touchable } from './Touchable';
 import { useStyles } from './useStyles';
 
-const KINDS = {
-  filled: { mode: 'contained', fill: 'accentStrong', text: 'onAccent' },
-  tinted: { mode: 'contained-tonal', fill: 'accentTint', text: 'accentStrong' },
-  outlined: { mode: 'outlined', fill: undefined, text: 'accentStrong' },
-  text: { mode: 'text', fill: undefined, text: 'accentStrong' },
-  danger: { mode: 'contained', fill: 'downText', text: 'onAccent' },
+const TEXT_COLORS = {
+  filled: 'onAccent',
+  tinted: 'accentStrong',
+  outlined: 'accentStrong',
+  text: 'accentStrong',
+  danger: 'onAccent',
 } as const;
+
+/** In hex. The ripple takes the label's colour, which shows on any fill. */
+const RIPPLE_ALPHA = '29';
 
 interface Props {
   label: string;
   onPress(): void;
-  kind?: keyof typeof KINDS;
+  kind?: keyof typeof TEXT_COLORS;
   icon?: IconName;
   /** Shows a spinner and ignores presses. */
   busy?: boolean;
@@ -31,30 +39,36 @@ export function ActionButton({
   label,
   onPress,
   kind = 'filled',
+  icon,
   busy,
   disabled,
   grow,
+  accessibilityLabel,
   style,
-  ...rest
 }: Props) {
   const { colors } = useTheme();
   const styles = useStyles(buttonStyles);
-  const { mode, fill, text } = KINDS[kind];
+  const color = TEXT_COLORS[kind];
   return (
-    <PaperButton
-      {...rest}
-      compact
-      mode={mode}
-      buttonColor={fill && colors[fill]}
-      textColor={colors[text]}
-      loading={busy}
+    <Touchable
+      aria-label={accessibilityLabel}
+      aria-busy={busy}
+      rippleColor={colors[color] + RIPPLE_ALPHA}
       disabled={disabled || busy}
       onPress={() => onPress()}
-      style={[styles.button, grow && styles.grow, style]}
+      style={[styles.button, styles[kind], grow && styles.grow, style]}
       contentStyle={styles.buttonContent}
-      labelStyle={styles.buttonLabel}
     >
-      {label}
-    </PaperButton>
+      {busy && <ActivityIndicator aria-hidden color={colors[color]} />}
+      {icon && !busy && <Icon name={icon} size="sm" color={color} />}
+      <AppText
+        weight="bold"
+        color={color}
+        align="center"
+        style={styles.buttonLabel}
+      >
+        {label}
+      </AppText>
+    </Touchable>
   );
 }

@@ -1,20 +1,13 @@
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { themes, type ThemeName } from '../theme';
-import { Glyph, type IconName } from './Icon';
 import { paperThemeOf } from './paperTheme';
 import { SheetTurns } from './sheets/SheetTurns';
 import { ThemeScope } from './ThemeScope';
 import { ToastHost } from './ToastHost';
-
-const paperSettings: ComponentProps<typeof PaperProvider>['settings'] = {
-  icon: ({ name, size, color }) => (
-    <Glyph name={name as IconName} size={size} color={color} />
-  ),
-};
 
 interface Props {
   theme: ThemeName;
@@ -26,10 +19,7 @@ export function KitProvider({ theme, children }: Props) {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
-        <PaperProvider
-          theme={paperThemeOf(themes[theme])}
-          settings={paperSettings}
-        >
+        <PaperProvider theme={paperThemeOf(themes[theme])}>
           <ThemeScope name={theme}>
             <StatusBar
               barStyle="light-content"
