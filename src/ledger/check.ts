@@ -1,6 +1,6 @@
 import { calendarDateSchema, type CalendarDate } from '../contract/calendar';
 import { withEntry } from './order';
-import { replay } from './replay';
+import { replayChanges } from './resume';
 import { faultInTerms } from './terms';
 import type { Entry, Problem, Reason } from './types';
 
@@ -23,11 +23,13 @@ function newProblem(
   saved: readonly Entry[],
   changed: readonly Entry[],
 ): Problem | null {
-  const { problems } = replay(changed);
+  const { problems } = replayChanges(changed);
   if (problems.length === 0) {
     return null;
   }
-  const known = new Set(replay(saved).problems.map(({ entry }) => entry));
+  const known = new Set(
+    replayChanges(saved).problems.map(({ entry }) => entry),
+  );
   const fresh = problems.filter(({ entry }) => !known.has(entry));
   const causes = NAMED_FIRST.flatMap(cause =>
     fresh.filter(({ reason }) => reason === cause),

@@ -1,6 +1,7 @@
 import mapValues from 'lodash/mapValues';
 import { withEntry } from './order';
-import { replay, type Shares } from './replay';
+import type { Shares } from './replay';
+import { replayChanges } from './resume';
 import { NO_TERMS } from './terms';
 import type { Entry, Place, Side } from './types';
 
@@ -14,7 +15,7 @@ export function sharesAround(
   saved: readonly Entry[],
   candidate: Entry,
 ): { before: Counts; after: Counts } | null {
-  const step = replay(withEntry(saved, candidate)).steps.find(
+  const step = replayChanges(withEntry(saved, candidate)).steps.find(
     ({ entry }) => entry === candidate,
   );
   return step ? { before: count(step.before), after: count(step.after) } : null;

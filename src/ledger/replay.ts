@@ -1,4 +1,6 @@
+import dropRightWhile from 'lodash/dropRightWhile';
 import groupBy from 'lodash/groupBy';
+import type { CalendarDate } from '../contract/calendar';
 import { Exact, ZERO } from './exact';
 import { byDateAndEntry } from './order';
 import { afterSplit, faultInTerms, TRADES } from './terms';
@@ -23,45 +25,50 @@ export interface Step {
 
 export interface Replay {
   steps: Step[];
-  /** The entries that could not take effect and were left out. */
+  /** The entries that could not take effect and were left out, by date. */
   problems: Problem[];
   shares: Shares;
   /** The first entry's, and so that of every step. */
   currency: string;
+  /** A dividend needs one, dated on or before it. */
+  firstBuy?: Entry;
 }
 
-/** Parts the entries, in order, from those that fail whatever is held. */
+const EMPTY: Replay = {
+  steps: [],
+  problems: [],
+  shares: { long: ZERO, short: ZERO },
+  currency: '',
+};
+
+/** Parts one day's entries, in order, from those that fail whatever is held. */
 function screen(
-  ordered: readonly Entry[],
-  currency: string,
+  day: readonly Entry[],
+  { currency, firstBuy }: Replay,
 ): [sound: Entry[], problems: Problem[]] {
-  const firstBuy = ordered.find(
-    entry => entry.type === 'Buy' && !faultInTerms(entry),
-  );
   const sound: Entry[] = [];
   const problems: Problem[] = [];
-  let lastSplit: Entry | undefined;
+  let hasSplit = false;
 
   function conflict(entry: Entry): Reason | null {
     if (entry.currency !== currency) {
       return 'MIXED_CURRENCY';
     }
-    if (entry.type === 'Split' && entry.date === lastSplit?.date) {
+    if (entry.type === 'Split' && hasSplit) {
       return 'DUPLICATE_SPLIT';
     }
-    const bought = firstBuy && firstBuy.date <= entry.date;
-    return entry.type === 'Dividend' && !bought
+    return entry.type === 'Dividend' && !firstBuy
       ? 'DIVIDEND_WITHOUT_LONG'
       : null;
   }
 
-  for (const entry of ordered) {
+  for (const entry of day) {
     const reason = faultInTerms(entry) ?? conflict(entry);
     if (reason) {
       problems.push({ reason, entry });
     } else {
       sound.push(entry);
-      lastSplit = entry.type === 'Split' ? entry : lastSplit;
+      hasSplit ||= entry.type === 'Split';
     }
   }
   return [sound, problems];
@@ -115,27 +122,49 @@ function apply(entry: Entry, before: Shares): Step | Problem {
   return step(quantity, left);
 }
 
-/**
- * Counts one symbol's shares through its entries. A failing entry is skipped
- * and reported: two devices can each make a change that is valid on its own.
- */
-export function replay(entries: readonly Entry[]): Replay {
-  const ordered = [...entries].sort(byDateAndEntry);
-  const currency = ordered[0]?.currency;
-  const [sound, problems] = screen(ordered, currency);
-  const steps: Step[] = [];
-  let shares: Shares = { long: ZERO, short: ZERO };
+const isBuy = (entry: Entry): boolean =>
+  entry.type === 'Buy' && !faultInTerms(entry);
 
-  for (const day of Object.values(groupBy(sound, entry => entry.date))) {
-    for (const entry of inRunningOrder(day, shares)) {
-      const outcome = apply(entry, shares);
+/** The replay as it stood when this date began. */
+export function rewind(replayed: Replay, date: CalendarDate): Replay {
+  const isLater = ({ entry }: Step | Problem) => entry.date >= date;
+  const steps = dropRightWhile(replayed.steps, isLater);
+  const { currency, firstBuy } = replayed;
+  return {
+    steps,
+    problems: dropRightWhile(replayed.problems, isLater),
+    shares: steps[steps.length - 1]?.after ?? EMPTY.shares,
+    currency,
+    firstBuy: firstBuy && firstBuy.date < date ? firstBuy : undefined,
+  };
+}
+
+/**
+ * Counts one symbol's shares through its entries, which must all be dated after
+ * those of `earlier`. A failing entry is skipped and reported: two devices can
+ * each make a change that is valid on its own.
+ */
+export function replay(entries: readonly Entry[], earlier = EMPTY): Replay {
+  const ordered = [...entries].sort(byDateAndEntry);
+  const steps = earlier.steps.slice();
+  const problems = earlier.problems.slice();
+  const hasBegun = steps.length + problems.length > 0;
+  const currency = hasBegun ? earlier.currency : ordered[0]?.currency;
+  const replayed = { ...earlier, steps, problems, currency };
+
+  for (const day of Object.values(groupBy(ordered, entry => entry.date))) {
+    replayed.firstBuy ??= day.find(isBuy);
+    const [sound, unsound] = screen(day, replayed);
+    problems.push(...unsound);
+    for (const entry of inRunningOrder(sound, replayed.shares)) {
+      const outcome = apply(entry, replayed.shares);
       if ('reason' in outcome) {
         problems.push(outcome);
       } else {
         steps.push(outcome);
-        shares = outcome.after;
+        replayed.shares = outcome.after;
       }
     }
   }
-  return { steps, problems, shares, currency };
+  return replayed;
 }

@@ -1,12 +1,13 @@
 import fc from 'fast-check';
 import sumBy from 'lodash/sumBy';
+import times from 'lodash/times';
 import {
   buildHolding,
   findProblem,
   findRemovalProblem,
   summarizeHolding,
 } from '../../src/ledger';
-import { entry, TODAY } from './entries';
+import { buy, entry, sell, TODAY } from './entries';
 
 const SETTINGS = { seed: 20240603, numRuns: 300 };
 
@@ -124,4 +125,47 @@ test('the order in which entries arrive changes nothing', () => {
     }),
     SETTINGS,
   );
+});
+
+test('a ledger that is replayed from each change equals one replayed whole', () => {
+  const oddEntry = fc
+    .tuple(anyEntry, fc.constantFrom({ currency: 'EUR' }, { fee: -1 }))
+    .map(([usual, oddity]) => ({ ...usual, ...oddity }));
+  const change = fc.record({
+    back: fc.oneof(fc.nat(2), fc.nat(100)),
+    removed: fc.nat(2),
+    added: fc.array(fc.oneof(anyEntry, anyEntry, oddEntry), { maxLength: 2 }),
+    isSaved: fc.boolean(),
+  });
+  fc.assert(
+    fc.property(
+      fc.oneof(fc.array(anyEntry), fc.array(anyEntry, { minLength: 60 })),
+      fc.array(change, { maxLength: 8 }),
+      (first, changes) => {
+        let saved = first;
+        for (const { back, removed, added, isSaved } of changes) {
+          const at = Math.max(0, saved.length - back);
+          const changed = saved.toSpliced(at, removed, ...added);
+          const unseen = changed.map(each => ({ ...each }));
+          expect(JSON.stringify(buildHolding(changed))).toBe(
+            JSON.stringify(buildHolding(unseen)),
+          );
+          saved = isSaved ? changed : saved;
+        }
+      },
+    ),
+    SETTINGS,
+  );
+});
+
+test('a new last entry is checked and booked without pricing the early ones again', () => {
+  const saved = times(100, () => buy('2024-01-02', 1, 10));
+  buildHolding(saved);
+  const readPrice = jest.fn(() => 10);
+  Object.defineProperty(saved[50], 'price', { get: readPrice });
+
+  const sale = sell(TODAY, 100, 11);
+  expect(findProblem(saved, sale, TODAY)).toBeNull();
+  expect(buildHolding([...saved, { ...sale }]).realized.toNumber()).toBe(100);
+  expect(readPrice).not.toHaveBeenCalled();
 });
