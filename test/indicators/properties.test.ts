@@ -3,9 +3,17 @@ import mean from 'lodash/mean';
 import sum from 'lodash/sum';
 import mapValues from 'lodash/mapValues';
 import { computeIndicator, INDICATORS } from '../../src/indicators';
-import { highest, lowest } from '../../src/indicators/kernels/extremes';
+import { barsSince, channel } from '../../src/indicators/kernels/extremes';
+import { deviationsFromMean } from '../../src/indicators/kernels/meanDeviation';
+import { alma } from '../../src/indicators/kernels/smoothing';
 import { deviation, sma, wma } from '../../src/indicators/kernels/windows';
 import { referenceBars, seriesOf } from './bars';
+
+function fromMean(window) {
+  const distances = window.map(x => x - window[0]);
+  const centre = mean(distances);
+  return distances.map(x => x - centre);
+}
 
 const KERNELS = [
   ['sma', sma, mean],
@@ -18,20 +26,33 @@ const KERNELS = [
   [
     'deviation',
     deviation,
-    window => {
-      const distances = window.map(x => x - window[0]);
-      const centre = mean(distances);
-      return Math.sqrt(mean(distances.map(x => (x - centre) ** 2)));
-    },
+    window => Math.sqrt(mean(fromMean(window).map(x => x ** 2))),
   ],
   [
     'highest',
-    (...args) => highest(...args).value,
+    (high, period) => channel({ high, low: high }, period).high,
     window => Math.max(...window),
   ],
   [
+    'lowest',
+    (low, period) => channel({ high: low, low }, period).low,
+    window => Math.min(...window),
+  ],
+  [
+    'alma',
+    (values, period) => alma(values, { period, offset: 0.85, sigma: 6 }),
+    window => {
+      const width = window.length / 6;
+      const peak = 0.85 * (window.length - 1);
+      const bell = window.map((_, k) =>
+        Math.exp(-((k - peak) ** 2) / (2 * width ** 2)),
+      );
+      return sum(window.map((x, k) => x * bell[k])) / sum(bell);
+    },
+  ],
+  [
     'age of lowest',
-    (...args) => lowest(...args).age,
+    (...args) => barsSince('low', ...args),
     window => window.length - 1 - window.lastIndexOf(Math.min(...window)),
   ],
 ];
@@ -39,6 +60,14 @@ const KERNELS = [
 const price = fc.oneof(
   fc.double({ min: 0.0001, max: 700_000, noNaN: true }),
   fc.constantFrom(0.1, 0.3),
+);
+
+const LONG_FALL = Array.from(
+  { length: 100_000 },
+  (_, i) =>
+    700_000 *
+    (0.0001 / 700_000) ** (i / 100_000) *
+    (1 + 0.01 * Math.sin(i * i)),
 );
 
 describe.each(KERNELS)('%s', (_name, kernel, ofWindow) => {
@@ -77,19 +106,53 @@ describe.each(KERNELS)('%s', (_name, kernel, ofWindow) => {
   });
 
   test('stays accurate over 100,000 bars that fall from 700,000 to 0.0001', () => {
-    const { length, fall, sin } = {
-      length: 100_000,
-      fall: 0.0001 / 700_000,
-      sin: Math.sin,
-    };
-    const values = Array.from(
-      { length },
-      (_, i) => 700_000 * fall ** (i / length) * (1 + 0.01 * sin(i * i)),
-    );
     expect(
-      worstError(values, 20, [19, 33_333, 77_777, 99_998, 99_999]),
+      worstError(LONG_FALL, 20, [19, 33_333, 77_777, 99_998, 99_999]),
     ).toBeLessThan(1e-13);
   });
+});
+
+describe('deviations from the mean', () => {
+  function worstError(values, period, every = 1) {
+    const results = deviationsFromMean(Float64Array.from(values), period, 1);
+    let worst = 0;
+    for (let i = period - 1; i < values.length; i += every) {
+      const distances = fromMean(values.slice(i - period + 1, i + 1));
+      const want = distances.at(-1) / mean(distances.map(Math.abs)) || 0;
+      worst = Math.max(worst, Math.abs(results[i] - want));
+    }
+    return worst;
+  }
+
+  test('equal the plain formula through ties, halts and hundredfold jumps', () => {
+    const cents = fc.oneof(
+      fc.integer({ min: 1000, max: 1003 }),
+      fc.integer({ min: 1000, max: 100_000 }),
+    );
+    fc.assert(
+      fc.property(
+        fc.array(fc.tuple(cents, fc.constantFrom(1, 1, 1, 9)), {
+          maxLength: 40,
+          size: 'max',
+        }),
+        fc.integer({ min: 2, max: 25 }),
+        (runs, period) => {
+          const values = runs.flatMap(([each, count]) =>
+            Array(count).fill(each / 100),
+          );
+          expect(worstError(values, period)).toBeLessThan(1e-9);
+        },
+      ),
+      { seed: 1, numRuns: 200 },
+    );
+  });
+
+  test.each([20, 500])(
+    'stay accurate over a long fall, at period %i',
+    period => {
+      expect(worstError(LONG_FALL, period, 997)).toBeLessThan(1e-13);
+    },
+  );
 });
 
 const bar = fc

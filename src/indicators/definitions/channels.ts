@@ -1,9 +1,9 @@
 import { defineIndicator } from '../definition';
+import { channel } from '../kernels/extremes';
 import {
   averageTrueRange,
   bands,
   bollingerBands,
-  channel,
   midpoint,
 } from '../kernels/ranges';
 import { ema, emaWarmUp, wilderWarmUp } from '../kernels/smoothing';

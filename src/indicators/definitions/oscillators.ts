@@ -5,7 +5,8 @@ import {
   relativeStrength,
   stochasticLines,
 } from '../kernels/oscillators';
-import { channel, midpoint, positionIn, trueRange } from '../kernels/ranges';
+import { channel } from '../kernels/extremes';
+import { midpoint, positionIn, trueRange } from '../kernels/ranges';
 import { wilder, wilderWarmUp } from '../kernels/smoothing';
 import { sma } from '../kernels/windows';
 import { barCount, periodOf } from '../params';

@@ -1,8 +1,8 @@
 import { defineIndicator } from '../definition';
 import { earlier, ratio, subtract, type Column } from '../kernels/columns';
-import { highest, lowest } from '../kernels/extremes';
 import { directionalMovement } from '../kernels/oscillators';
-import { channel, trueRange } from '../kernels/ranges';
+import { barsSince, channel } from '../kernels/extremes';
+import { trueRange } from '../kernels/ranges';
 import { ema, emaWarmUp, wilderWarmUp } from '../kernels/smoothing';
 import { sma } from '../kernels/windows';
 import { periodOf } from '../params';
@@ -34,8 +34,8 @@ export const strength = [
     compute({ high, low }, { period }) {
       const recency = (age: number) => (100 * (period - age)) / period;
       return {
-        up: highest(high, period + 1).age.map(recency),
-        down: lowest(low, period + 1).age.map(recency),
+        up: barsSince('high', high, period + 1).map(recency),
+        down: barsSince('low', low, period + 1).map(recency),
       };
     },
     warmUp: ({ period }) => period,

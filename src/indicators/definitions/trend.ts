@@ -1,6 +1,7 @@
 import { defineIndicator } from '../definition';
 import { addScaled, later, project, subtract } from '../kernels/columns';
-import { averageTrueRange, channel, midpoint } from '../kernels/ranges';
+import { channel } from '../kernels/extremes';
+import { averageTrueRange, midpoint } from '../kernels/ranges';
 import { wilder, wilderWarmUp } from '../kernels/smoothing';
 import { parabolicStop, supertrend } from '../kernels/stops';
 import { barCount, multiplierOf, periodOf } from '../params';

@@ -1,6 +1,9 @@
 /** One value a bar, oldest first. Kernels take columns whose empty (NaN) entries all come first. */
 export type Column = Float64Array;
 
+/** Sums of prices that differ by less than this share differ only by rounding. */
+export const ROUNDING = 1e-14;
+
 export function emptyColumn(length: number): Column {
   return new Float64Array(length).fill(NaN);
 }

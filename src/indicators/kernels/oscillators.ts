@@ -2,20 +2,18 @@ import type { PriceColumns } from '../../types';
 import {
   derive,
   emptyColumn,
-  firstValueAt,
   ratio,
+  ROUNDING,
   subtract,
   type Column,
 } from './columns';
+import { deviationsFromMean } from './meanDeviation';
 import { positionIn, trueRange, typicalPrice } from './ranges';
 import { ema, wilder } from './smoothing';
 import { sma } from './windows';
 
 /** Scales CCI so that most values fall within ±100. */
 const LAMBERT_CONSTANT = 0.015;
-
-/** Sums of prices that differ by less than this share differ only by rounding. */
-const ROUNDING = 1e-14;
 
 /** Zeros, for a measure of movement, which the first bar lacks. */
 function noMoves(length: number): Column {
@@ -67,26 +65,8 @@ export function signalAndHistogram(
   return { signal, histogram: subtract(line, signal) };
 }
 
-/** Mean absolute deviation has no running form, so each window is summed in full. */
 export function commodityChannel(bars: PriceColumns, period: number): Column {
-  const price = typicalPrice(bars);
-  const means = sma(price, period);
-  const { length } = price;
-  const out = emptyColumn(length);
-  for (let i = firstValueAt(means); i < length; i++) {
-    const mean = means[i];
-    let total = 0;
-    for (let k = i - period + 1; k <= i; k++) {
-      const value = price[k];
-      total += value > mean ? value - mean : mean - value;
-    }
-    const spread = total / period;
-    out[i] =
-      spread > mean * ROUNDING
-        ? (price[i] - mean) / (LAMBERT_CONSTANT * spread)
-        : 0;
-  }
-  return out;
+  return deviationsFromMean(typicalPrice(bars), period, LAMBERT_CONSTANT);
 }
 
 export function directionalMovement(

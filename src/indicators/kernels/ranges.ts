@@ -1,10 +1,9 @@
 import type { PriceColumns } from '../../types';
 import { addScaled, derive, type Column } from './columns';
-import { highest, lowest } from './extremes';
+import type { Range } from './extremes';
 import { wilder } from './smoothing';
 import { deviation, sma } from './windows';
 
-type Range = Record<'high' | 'low', Column>;
 type Bands = Record<'upper' | 'middle' | 'lower', Column>;
 
 export function midpoint({ high, low }: Range): Column {
@@ -12,12 +11,12 @@ export function midpoint({ high, low }: Range): Column {
 }
 
 export function typicalPrice({ high, low, close }: PriceColumns): Column {
-  return derive(close, i => (high[i] + low[i] + close[i]) / 3);
-}
-
-/** The highest high and lowest low of the last `period` bars. */
-export function channel({ high, low }: Range, period: number): Range {
-  return { high: highest(high, period).value, low: lowest(low, period).value };
+  const { length } = close;
+  const out = new Float64Array(length);
+  for (let i = 0; i < length; i++) {
+    out[i] = (high[i] + low[i] + close[i]) / 3;
+  }
+  return out;
 }
 
 /** Zero at the low, `top` at the high, and half way where the two are equal. */

@@ -72,24 +72,46 @@ export function kamaWarmUp(period: number): number {
   return barsToSettle(period, kamaWeight(0.5 / Math.sqrt(period)));
 }
 
-/** Gaussian weights have no running form, so each window is summed in full. */
+/**
+ * Gaussian weights have no running form, so each window is summed in full: as its newest
+ * value, less each move within it times the weight that lies before that move. A flat window
+ * is then exactly flat, and four neighbouring windows can share each weight and move read.
+ */
 export function alma(
   values: Column,
   { period, offset, sigma }: Record<'period' | 'offset' | 'sigma', number>,
 ): Column {
-  const peak = offset * (period - 1);
-  const weights = Float64Array.from({ length: period }, (_, k) =>
-    Math.exp(-0.5 * (((k - peak) * sigma) / period) ** 2),
-  );
-  const totalWeight = weights.reduce((total, weight) => total + weight);
-  const out = emptyColumn(values.length);
-  for (let i = period - 1, oldest = 0; i < values.length; i++, oldest++) {
-    const newest = values[i];
-    let sum = 0;
-    for (let k = 0; k < period; k++) {
-      sum += weights[k] * (values[oldest + k] - newest);
+  const { length } = values;
+  const last = period - 1;
+  let total = 0;
+  const weightsBefore = Float64Array.from(
+    { length: period },
+    (_, k) =>
+      (total += Math.exp(-0.5 * (((k - offset * last) * sigma) / period) ** 2)),
+  ).map(weight => weight / total);
+  const moves = change(values);
+  const out = emptyColumn(length);
+  for (let i = last; i < length; i += 4) {
+    let next = i - last + 1;
+    let moveA = moves[next++];
+    let moveB = moves[next++];
+    let moveC = moves[next++];
+    let sumA = 0;
+    let sumB = 0;
+    let sumC = 0;
+    let sumD = 0;
+    for (let k = 0; k < last; k++) {
+      const weight = weightsBefore[k];
+      sumA += weight * moveA;
+      sumB += weight * (moveA = moveB);
+      sumC += weight * (moveB = moveC);
+      sumD += weight * (moveC = moves[next++]);
     }
-    out[i] = newest + sum / totalWeight;
+    // A typed array ignores a write past its end.
+    out[i] = values[i] - sumA;
+    out[i + 1] = values[i + 1] - sumB;
+    out[i + 2] = values[i + 2] - sumC;
+    out[i + 3] = values[i + 3] - sumD;
   }
   return out;
 }
