@@ -10,6 +10,7 @@ import {
 import type { AppThunk, RootState } from '../types';
 
 export const MAX_DRAWINGS = 200;
+const MAX_UNDO_STEPS = 100;
 
 export type DrawingData = RecordData<'drawing'>;
 
@@ -24,6 +25,21 @@ export function selectDrawings(state: RootState, symbol: string): Drawing[] {
   return selectLive(state, 'drawing').filter(
     drawing => drawing.symbol === symbol,
   );
+}
+
+/** Why a chart with these drawings cannot take another, or null when it can. */
+export function refusalToDraw(drawings: readonly unknown[]): string | null {
+  return drawings.length < MAX_DRAWINGS
+    ? null
+    : `A chart holds up to ${MAX_DRAWINGS} drawings. Delete one to add another.`;
+}
+
+/** The steps that can be undone, newest first, once `reversal` has joined them. */
+export function withUndoStep(
+  past: readonly DrawingChange[][],
+  reversal: DrawingChange[],
+): DrawingChange[][] {
+  return [reversal, ...past].slice(0, MAX_UNDO_STEPS);
 }
 
 /** Makes the changes, and returns those that would reverse them. */
