@@ -33,6 +33,13 @@ test.each([
     `Prices of "Acme"\n\n${PLAIN},,,,,,\n\n`.replaceAll('\n', '\r\n'),
   ],
   [
+    'fenced, with a row of units and a closing note',
+    `~~~\n${PLAIN.replace(
+      '\n',
+      '\n,USD,USD,USD,USD,USD,shares\n',
+    )}Source: my broker\n~~~`,
+  ],
+  [
     'ending on a day with no price',
     `${PLAIN}2024-02-14,null,null,null,null,null,null`,
   ],
@@ -82,6 +89,7 @@ test.each([
     'Title\n\nDate;Close\n2024-01-02;1.234',
     'line 4: "1.234" could be 1.234 or 1234. Write numbers like',
   ],
+  ['Date,Close\n45296,5', '"45296" is not a date. Write dates like 2024-05-31'],
   ['Date,Close\n2024-02-30,5', 'line 2: "2024-02-30" is not a date'],
   ['Date,Close\n2024-01-02,#DIV/0!', 'line 2: "#DIV/0!" is not a number'],
   [

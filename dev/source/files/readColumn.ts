@@ -49,7 +49,7 @@ export function readColumn<T>(
       misfit,
       fitsAlone
         ? `is not spelled like the other ${name}s. ${remedy}`
-        : `is not a ${name}`,
+        : `is not a ${name}. ${remedy}`,
     );
   }
   const fitting = readings.filter(reading => reading.length === cells.length);

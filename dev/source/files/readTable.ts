@@ -63,7 +63,11 @@ export function readTable(text: string): (column: Column) => Cell[] {
 
   const headings = header.record.map(plain);
   const width = header.record.findLastIndex(Boolean) + 1;
-  const rows = rest.filter(({ record }) => !isEqual(record, header.record));
+  // A line with no digit holds neither a date nor a price: it gives units, or a note.
+  const rows = rest.filter(
+    ({ record }) =>
+      /\p{Nd}/u.test(record.join()) && !isEqual(record, header.record),
+  );
   const ragged = rows.find(
     ({ record }) =>
       record.length < width || record.slice(headings.length).some(Boolean),
