@@ -11,6 +11,8 @@ import type { AppThunk, RootState } from '../types';
 
 export const MAX_DRAWINGS = 200;
 const MAX_UNDO_STEPS = 100;
+/** A close that has moved by a smaller share was corrected, not split: even 101:100 moves it twice as far. */
+const SMALLEST_SPLIT = 0.005;
 
 export type DrawingData = RecordData<'drawing'>;
 
@@ -64,7 +66,7 @@ export const changeDrawings =
     return reversal;
   };
 
-/** The newest finished bar. Its close changes only when a split restates the history. */
+/** The newest finished bar. A split restates its close, which gives the factor. */
 export function basisOf({
   day,
   close,
@@ -82,5 +84,7 @@ export function restatedPoints(
   presentClose: number | null | undefined,
 ): DrawingData['points'] {
   const factor = basis && presentClose ? presentClose / basis.close : 1;
-  return points.map(({ date, price }) => ({ date, price: price * factor }));
+  return Math.abs(factor - 1) < SMALLEST_SPLIT
+    ? points
+    : points.map(({ date, price }) => ({ date, price: price * factor }));
 }
