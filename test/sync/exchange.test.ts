@@ -200,3 +200,34 @@ test.each([
     expect(await restored.liveIds(INVESTOR)).toEqual(['a', 'b', ...added]);
   },
 );
+
+test('after a restore, a phone whose revision another has already reached still loses and misses nothing', async () => {
+  const server = createServer();
+  const [first, second] = [
+    await signedInPhone(server),
+    await signedInPhone(server),
+  ];
+  first.save(list('backed up'));
+  await first.sync();
+  const restored = createServer();
+  await restored.exchange(INVESTOR, await server.exchange(INVESTOR));
+  const { signIn } = restored.accounts;
+  const { userId } = first.state().account.owner;
+  restored.accounts.signIn = async (...typed) => ({
+    ...(await signIn(...typed)),
+    userId,
+  });
+  second.save(list('lost'));
+  await second.sync();
+
+  first.save(list('new'));
+  for (const phone of [first, second]) {
+    phone.link.server = restored;
+    await expect(phone.sync()).rejects.toThrow('Sign in again');
+    await phone.signIn();
+  }
+  await syncInTurn(first, second, first);
+  for (const phone of [first, second]) {
+    expect(phone.listNames()).toEqual(['backed up', 'lost', 'new']);
+  }
+});

@@ -33,9 +33,10 @@ export const accountSlice = createSlice({
   reducers: {
     signedIn(state, { payload: owner }: PayloadAction<Owner>) {
       if (owner.userId !== state.owner?.userId) {
-        state.revision = 0;
         state.lastSyncAt = null;
       }
+      // The server may have been restored from a backup since the last session.
+      state.revision = 0;
       state.owner = owner;
       state.session = 'active';
     },

@@ -25,11 +25,11 @@ export function visibleRecords(tables: Tables): StoredRecord[] {
 }
 
 /**
- * The phone's records once `next` has taken over from another account, or from none.
+ * The phone's records once `next` has signed in, all marked to be sent.
  *
- * Records with no owner join `next`. Another person's go on the shelf, and with `bringAlong`
- * a copy joins too. People are told apart by address, since an account that was deleted and
- * made again has a new id, and the old id can never return for its records.
+ * Their own, and those with no owner, join `next`. Another person's go on the shelf, and with
+ * `bringAlong` a copy joins too. People are told apart by address, since an account that was
+ * deleted and made again has a new id, and the old id can never return for its records.
  */
 export function handOver(
   { records, shelf }: Holdings,

@@ -54,9 +54,7 @@ export const signIn =
     const state = getState();
     const previous = state.account.owner;
     const owner = { userId, email };
-    if (previous?.userId !== userId) {
-      dispatch(recordsSwapped(handOver(state, previous, owner, bringAlong)));
-    }
+    dispatch(recordsSwapped(handOver(state, previous, owner, bringAlong)));
     dispatch(signedIn(owner));
     await dispatch(retrySave());
   };
