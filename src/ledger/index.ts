@@ -19,9 +19,4 @@ export {
   type Side,
   type Terms,
 } from './types';
-export {
-  isClosed,
-  openBooks,
-  summarizeHolding,
-  type BookFigures,
-} from './valuation';
+export { isClosed, openBooks, type BookFigures } from './valuation';

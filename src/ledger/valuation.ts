@@ -1,9 +1,8 @@
-import pick from 'lodash/pick';
 import type { CalendarDate } from '../contract/calendar';
 import { ONE, ZERO, type Exact } from './exact';
-import { buildHolding, gain, type Holding } from './holding';
+import { gain, type Holding } from './holding';
 import { afterSplit, TRADES } from './terms';
-import { SIDES, type Entry, type Side } from './types';
+import { SIDES, type Side } from './types';
 
 /** A symbol's latest price, in its holding's currency. */
 export interface Mark {
@@ -23,18 +22,6 @@ export interface BookFigures {
   unrealized: number | null;
   /** Also null for shares that cost nothing. */
   unrealizedPct: number | null;
-}
-
-type BookSummary = Pick<
-  BookFigures,
-  'quantity' | 'averagePrice' | 'unrealized'
->;
-
-interface HoldingSummary extends Record<Side, BookSummary | null> {
-  realized: number;
-  dividends: number;
-  /** Null when shares are open and there is no price. */
-  value: number | null;
 }
 
 /** Long less short. */
@@ -113,23 +100,4 @@ export function dayChange({ steps, shares }: Holding, mark: Mark): Exact {
     }
   }
   return carried.times(mark.change).plus(fromTrades);
-}
-
-/** One symbol's transactions as plain numbers. An empty book is null. */
-export function summarizeHolding(
-  transactions: readonly Entry[],
-  lastPrice: number | null,
-): HoldingSummary {
-  const holding = buildHolding(transactions);
-  const summarize = (side: Side): BookSummary | null => {
-    const book = valueBook(holding, side, lastPrice);
-    return book && pick(book, 'quantity', 'averagePrice', 'unrealized');
-  };
-  return {
-    long: summarize('long'),
-    short: summarize('short'),
-    realized: holding.realized.toNumber(),
-    dividends: holding.dividends.toNumber(),
-    value: valueOf(holding, lastPrice)?.toNumber() ?? null,
-  };
 }

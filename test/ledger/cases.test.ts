@@ -1,6 +1,7 @@
-import { findProblem, summarizeHolding } from '../../src/ledger';
+import { findProblem } from '../../src/ledger';
 import cases from '../fixtures/ledger-cases.json';
 import { TODAY } from './entries';
+import { summarizeHolding } from './summary';
 
 /** Saves the rows one at a time, as a person would. They carry no ids. */
 function saveInOrder(rows) {

@@ -5,9 +5,9 @@ import {
   nextEntryStamp,
   sharesAround,
   sharesAt,
-  summarizeHolding,
 } from '../../src/ledger';
 import { buy, cover, dividend, sell, short, split, TODAY } from './entries';
+import { summarizeHolding } from './summary';
 
 const JAN = '2024-01-02';
 const FEB = '2024-02-01';

@@ -5,9 +5,9 @@ import {
   buildHolding,
   findProblem,
   findRemovalProblem,
-  summarizeHolding,
 } from '../../src/ledger';
 import { buy, entry, sell, TODAY } from './entries';
+import { summarizeHolding } from './summary';
 
 const SETTINGS = { seed: 20240603, numRuns: 300 };
 

@@ -1,9 +1,8 @@
-import { expect, jest, test } from '@jest/globals';
 import type { PersistedState } from 'redux-persist';
 import { RECORD_KINDS, recordDataSchemas } from '../../src/contract/records';
 import { deviceChanged } from '../../src/store/deviceSlice';
 import { openStore } from '../../src/store/openStore';
-import { UnreadableData } from '../../src/store/persistence';
+import { UnreadableData } from '../../src/store/persistence/UnreadableData';
 import { createGuardedStorage } from '../../src/store/persistence/guardedStorage';
 import { MANIFEST_KEY } from '../../src/store/persistence/manifest';
 import { STORED_FORMAT } from '../../src/store/persistence/migrations';

@@ -1,4 +1,3 @@
-import { expect, jest, test } from '@jest/globals';
 import pick from 'lodash/pick';
 import { deviceChanged } from '../../src/store/deviceSlice';
 import { retrySave, selectSaveFailed } from '../../src/store/persistence';

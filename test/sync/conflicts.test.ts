@@ -1,4 +1,3 @@
-import { beforeEach, expect, jest, test } from '@jest/globals';
 import { selectWatchedSymbols } from '../../src/store/records';
 import { item, list, portfolio, transaction } from '../store/drafts';
 import { signedInPhone, syncInTurn, type Phone } from './phone';

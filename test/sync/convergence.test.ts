@@ -1,4 +1,3 @@
-import { expect, jest, test } from '@jest/globals';
 import fc from 'fast-check';
 import sortBy from 'lodash/sortBy';
 import { Unreachable } from '../../src/services/callBackend';

@@ -1,4 +1,3 @@
-import { expect, jest, test } from '@jest/globals';
 import { deviceChanged } from '../../src/store/deviceSlice';
 import { allRecords } from '../../src/store/records/table';
 import { changeSettings, selectSettings } from '../../src/store/settings';

@@ -1,4 +1,3 @@
-import { beforeEach, expect, jest, test } from '@jest/globals';
 import { selectOtherOwner } from '../../src/store/account/selectors';
 import {
   deleteAccount,

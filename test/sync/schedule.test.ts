@@ -1,4 +1,3 @@
-import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
 import { startSync } from '../../src/store/sync/startSync';
 import { selectSync, syncRequested } from '../../src/store/sync/syncSlice';
 import { list } from '../store/drafts';

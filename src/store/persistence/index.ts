@@ -1,2 +1,1 @@
 export { retrySave, selectSaveFailed } from './saving';
-export { UnreadableData } from './UnreadableData';
