@@ -33,3 +33,16 @@ test('a cache written in version 1 opens whole, with no network', async () => {
     fetchedAt: START,
   });
 });
+
+test('a run that does not say when it was checked is checked at once, and not again', async () => {
+  const files = createMemoryFiles(new Map(Object.entries(version1)));
+  const market = new Market({ ACME: makeDays(7) });
+  const phone = createTestServices({ files, backend: market });
+  market.pageSize = 3;
+  market.raise('ACME', 0);
+  expectBars((await visit(launch(phone), 0)).series, market.bars('ACME'));
+
+  market.takeRequests();
+  await visit(launch(phone), 0);
+  expect(market.takeRequests()).toHaveLength(1);
+});
