@@ -68,6 +68,7 @@ export type Theme = typeof metrics & {
   inks: Record<Ink, string>;
   /** A `boxShadow` value for cards and rows. */
   shadow: string;
+  outlinedCards: boolean;
   hollowRisingCandles: boolean;
 };
 
@@ -88,6 +89,7 @@ export const themes: Record<ThemeName, Theme> = {
       red: '#dc2626',
     },
     shadow: '0 1px 2px rgba(0, 0, 0, 0.06)',
+    outlinedCards: false,
     hollowRisingCandles: false,
   },
   dark: {
@@ -128,6 +130,7 @@ export const themes: Record<ThemeName, Theme> = {
       red: '#f87171',
     },
     shadow: '0 1px 2px rgba(0, 0, 0, 0.4)',
+    outlinedCards: false,
     hollowRisingCandles: false,
   },
   highContrast: {
@@ -168,6 +171,7 @@ export const themes: Record<ThemeName, Theme> = {
       red: '#ffa3a3',
     },
     shadow: '0 0 0 1px #a3a3a3',
+    outlinedCards: true,
     hollowRisingCandles: true,
   },
 };

@@ -21,11 +21,7 @@ export function KitProvider({ theme, children }: Props) {
       <SafeAreaProvider>
         <PaperProvider theme={paperThemeOf(themes[theme])}>
           <ThemeScope name={theme}>
-            <StatusBar
-              barStyle="light-content"
-              backgroundColor="transparent"
-              translucent
-            />
+            <StatusBar barStyle="light-content" />
             <ToastHost>
               <SheetTurns>{children}</SheetTurns>
             </ToastHost>

@@ -57,6 +57,8 @@ function PlainReorderRow<T>({
   return (
     <View
       ref={row}
+      // A phone would otherwise create this view only as it is lifted, which cancels the gesture inside.
+      collapsable={false}
       onLayout={event => controls.measure(id, event.nativeEvent.layout.height)}
       style={[styles.row, lifted && styles.vacated]}
     >

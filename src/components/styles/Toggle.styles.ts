@@ -3,6 +3,7 @@ import type { Theme } from '../../theme';
 
 const THUMB = 22;
 const INSET = 3;
+const EDGE = 2;
 const TRAVEL = 18;
 
 export const slide = {
@@ -15,13 +16,14 @@ export const toggleStyles = ({ colors, radius, space }: Theme) =>
     alone: { alignSelf: 'stretch', paddingHorizontal: space.md },
     track: {
       width: THUMB + TRAVEL + 2 * INSET,
-      padding: INSET,
+      padding: INSET - EDGE,
       borderRadius: radius.round,
-      boxShadow: `inset 0 0 0 2px ${colors.outline}`,
+      borderWidth: EDGE,
+      borderColor: colors.outline,
     },
     trackOn: {
       backgroundColor: colors.accentStrong,
-      boxShadow: `inset 0 0 0 2px ${colors.accentStrong}`,
+      borderColor: colors.accentStrong,
     },
     thumb: {
       width: THUMB,

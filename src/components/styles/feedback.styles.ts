@@ -15,7 +15,7 @@ export const feedbackStyles = ({ colors, radius, space }: Theme) =>
     },
     warning: { backgroundColor: colors.noticeTint },
     info: { backgroundColor: colors.accentTint },
-    quiet: { boxShadow: `inset 0 0 0 1px ${colors.border}` },
+    quiet: { borderWidth: 1, borderColor: colors.border },
     tag: {
       flexShrink: 1,
       paddingHorizontal: space.xs + space.xs / 2,

@@ -1,13 +1,19 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { FailureView, useStyles } from '../../components';
+import { StatusBar, View } from 'react-native';
+import { FailureView, useStyles, useTheme } from '../../components';
 import { startApp } from '../../store/startApp';
 import type { StoreHandle } from '../../store/types';
 import { navigationStyles } from '../styles/navigation.styles';
 
 /** A bare page, for what is shown outside any screen. */
 export function Backdrop({ children }: { children?: ReactNode }) {
-  return <View style={useStyles(navigationStyles).backdrop}>{children}</View>;
+  const { dark } = useTheme();
+  return (
+    <View style={useStyles(navigationStyles).backdrop}>
+      <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
+      {children}
+    </View>
+  );
 }
 
 interface Props {
