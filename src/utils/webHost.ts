@@ -1,4 +1,5 @@
-const WEB_ADDRESS = /^https?:\/\/(?:[^/\\?#]*@)?([^/\\?#@\s]+)/i;
+const WEB_ADDRESS =
+  /^https?:\/\/(?:[^/\\?#]*@)?(?!:)([^/\\?#@\s]+)(?=[/\\?#]|$)/i;
 
 /** The site of an http or https address. Any other address has none, and is never opened. */
 export function webHost(url: string): string | null {

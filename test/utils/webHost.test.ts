@@ -20,6 +20,8 @@ test.each([
   'longwick://chart/AAPL',
   '//example.com',
   'https://',
+  'https://:80/story',
+  'https://reader@:80/story',
   '',
 ])('%j is no web page', url => {
   expect(webHost(url)).toBeNull();

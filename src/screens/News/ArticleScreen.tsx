@@ -25,6 +25,7 @@ export function ArticleScreen({ route }: ScreenProps<'Article'>) {
   const url = route.params.url.trim();
   const title = route.params.source || 'Article';
   const host = webHost(url);
+  const [visited, setVisited] = useState(url);
 
   if (!host) {
     return (
@@ -32,7 +33,7 @@ export function ArticleScreen({ route }: ScreenProps<'Article'>) {
         <EmptyView
           icon="link-variant-off"
           title="This link cannot be opened"
-          message="Longwick opens only http and https pages. Look for the article on its publisher's site."
+          message="Longwick opens only http and https pages. Look for the article on its publisher’s site."
         />
       </Page>
     );
@@ -59,7 +60,7 @@ export function ArticleScreen({ route }: ScreenProps<'Article'>) {
     />
   );
   return (
-    <Page title={title} subtitle={host} actions={spinner}>
+    <Page title={title} subtitle={webHost(visited) ?? host} actions={spinner}>
       {phase === 'failed' ? (
         <FailureView
           title="Could not open the article"
@@ -70,6 +71,7 @@ export function ArticleScreen({ route }: ScreenProps<'Article'>) {
         <ArticleView
           url={url}
           onLoad={() => setPhase(now => (now === 'failed' ? now : 'loaded'))}
+          onVisit={setVisited}
           onError={() => setPhase('failed')}
         />
       )}
