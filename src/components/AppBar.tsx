@@ -10,6 +10,8 @@ import { Touchable } from './Touchable';
 import { useStyles } from './useStyles';
 
 const LARGEST_TITLE_SCALE = 1.4;
+/** About as many characters as a small phone fits on one line. More are set smaller. */
+const SHORT_TITLE = 18;
 
 /** A notice about the whole app. It is shown under every app bar. */
 export const AppWideNotice = createContext<ReactNode>(null);
@@ -61,19 +63,21 @@ export interface AppBarTitleProps {
 
 export function AppBarTitle({ title, subtitle, picker }: AppBarTitleProps) {
   const styles = useStyles(appBarStyles);
-  const line = { numberOfLines: 1, maxFontSizeMultiplier: LARGEST_TITLE_SCALE };
+  const fit = { numberOfLines: 2, maxFontSizeMultiplier: LARGEST_TITLE_SCALE };
+  const usualVariant = subtitle ? 'heading' : 'title';
   const words = (
     <View style={styles.words}>
       <AppText
-        {...line}
+        {...fit}
         role="heading"
-        variant={subtitle ? 'heading' : 'title'}
+        variant={title.length > SHORT_TITLE ? 'body' : usualVariant}
+        weight="bold"
         color="onAppBar"
       >
         {title}
       </AppText>
       {subtitle ? (
-        <AppText {...line} variant="caption" color="onAppBarMuted">
+        <AppText {...fit} variant="caption" color="onAppBarMuted">
           {subtitle}
         </AppText>
       ) : null}

@@ -74,6 +74,7 @@ export function ScrollBody({
   const { reportFocus, scrollProps, contentRef } = useFieldInView();
   return (
     <ScrollView
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       refreshControl={usePullToRefresh(onRefresh)}
       contentContainerStyle={styles.filling}
@@ -90,11 +91,17 @@ export function ScrollBody({
   );
 }
 
+interface FormPageProps extends PageProps {
+  /** Stays in view above the fields, however little room the keyboard leaves. */
+  notice?: ReactNode;
+}
+
 /** A page of fields that scroll, with its buttons in a fixed footer. */
-export function FormPage({ children, ...page }: PageProps) {
+export function FormPage({ notice, children, ...page }: FormPageProps) {
   const styles = useStyles(pageStyles);
   return (
     <Page {...page}>
+      {notice}
       <ScrollBody contentContainerStyle={styles.fields}>{children}</ScrollBody>
     </Page>
   );

@@ -1,4 +1,9 @@
-import { ActivityIndicator, ScrollView, View } from 'react-native';
+import {
+  ActivityIndicator,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { AppText } from './AppText';
 import { ActionButton } from './ActionButton';
 import { Icon, type IconName } from './Icon';
@@ -17,20 +22,24 @@ interface EmptyViewProps {
 
 export function EmptyView({ icon, title, message, action }: EmptyViewProps) {
   const styles = useStyles(feedbackStyles);
+  const { width, height } = useWindowDimensions();
   return (
     <ScrollView
+      tabIndex={0}
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.status}
     >
-      <View style={styles.badge}>
-        <Icon name={icon} size="lg" color="accentStrong" />
-      </View>
-      <AppText variant="heading" align="center">
+      {height > width && (
+        <View style={styles.badge}>
+          <Icon name={icon} size="lg" color="accentStrong" />
+        </View>
+      )}
+      <AppText variant="heading" align="center" style={styles.words}>
         {title}
       </AppText>
       {message ? (
-        <AppText color="secondaryText" align="center" style={styles.message}>
+        <AppText color="secondaryText" align="center" style={styles.words}>
           {message}
         </AppText>
       ) : null}

@@ -6,6 +6,7 @@ export { ChangeFigure } from './ChangeFigure';
 export { DateField } from './fields/DateField';
 export { Field } from './fields/Field';
 export { FormTextField } from './fields/FormTextField';
+export { PickerBox } from './fields/PickerBox';
 export { TextField } from './fields/TextField';
 export { Icon, type IconName } from './Icon';
 export { AddButton, IconButton } from './IconButton';

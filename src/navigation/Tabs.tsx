@@ -59,6 +59,7 @@ export function Tabs() {
         tabBarInactiveTintColor: colors.secondaryText,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: styles.tabLabel,
+        tabBarBadgeStyle: styles.badge,
         tabBarIconStyle: PILL,
         tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
       })}

@@ -58,8 +58,8 @@ test('Details shows the figures and news, and its three actions lead on', async 
   await expect(page.getByTestId('figure')).toHaveText([
     /^Open\d/,
     'Previous close100.00',
-    /^Day range\d.* – \d/,
     /^Volume\d/,
+    /^Day range\d.* – \d/,
     /^52-week high\d/,
     /^52-week low\d/,
     /^Market cap\d.* INR$/,

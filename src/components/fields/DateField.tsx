@@ -4,46 +4,36 @@ import type { CalendarDate } from '../../contract/calendar';
 import { useServices } from '../../services/ServicesContext';
 import { formatDate, localDate } from '../../utils/formatDate';
 import { AppText } from '../AppText';
-import { Icon } from '../Icon';
-import { fieldStyles } from '../styles/Field.styles';
-import { Touchable } from '../Touchable';
-import { useStyles } from '../useStyles';
 import { Field, type FieldProps } from './Field';
+import { PickerBox } from './PickerBox';
 
 interface Props extends FieldProps {
   value: CalendarDate;
   onChange(date: CalendarDate): void;
-  /** The last date on offer. It defaults to the phone's today. */
-  latest?: CalendarDate;
 }
 
 /** Shows a date, and opens the system's picker to change it. */
-export function DateField({ value, onChange, latest, ...field }: Props) {
+export function DateField({ value, onChange, ...field }: Props) {
   const { DateChooser, clock } = useServices();
-  const styles = useStyles(fieldStyles);
   const [choosing, setChoosing] = useState(false);
   return (
     <Field {...field}>
-      <Touchable
+      <PickerBox
         aria-label={`${field.label}: ${formatDate(value)}`}
         onPress={() => {
           Keyboard.dismiss();
           setChoosing(!choosing);
         }}
-        style={[
-          styles.box,
-          choosing && styles.focused,
-          Boolean(field.error) && styles.invalid,
-        ]}
-        contentStyle={[styles.line, styles.picked]}
+        icon="calendar-blank-outline"
+        choosing={choosing}
+        invalid={Boolean(field.error)}
       >
         <AppText>{formatDate(value)}</AppText>
-        <Icon name="calendar-blank-outline" />
-      </Touchable>
+      </PickerBox>
       {choosing && (
         <DateChooser
           value={value}
-          latest={latest ?? localDate(clock.now())}
+          latest={localDate(clock.now())}
           onChoose={date => {
             setChoosing(false);
             onChange(date);

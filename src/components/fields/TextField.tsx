@@ -39,8 +39,7 @@ export function TextField({
         style={[
           styles.box,
           styles.line,
-          input.editable === false && styles.locked,
-          focused && styles.focused,
+          input.editable === false ? styles.locked : focused && styles.focused,
           Boolean(error) && styles.invalid,
         ]}
       >

@@ -43,6 +43,7 @@ function Body({ flush, children }: BodyProps) {
   return (
     <LegacyScrollView
       {...handlers}
+      tabIndex={0}
       bounces={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.body, !flush && styles.padded]}
@@ -83,7 +84,7 @@ export function Sheet({
       <View style={[styles.content, tall && styles.tall]}>
         <View style={styles.titleRow}>
           <View style={styles.titles}>
-            <AppText variant="heading" role="heading" numberOfLines={3}>
+            <AppText variant="heading" role="heading" numberOfLines={4}>
               {title}
             </AppText>
             {subtitle ? (

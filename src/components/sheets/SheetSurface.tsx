@@ -1,7 +1,13 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
-import { RISE, SCRIM_OPACITY, sheetStyles } from '../styles/Sheet.styles';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  HEADROOM,
+  RISE,
+  SCRIM_OPACITY,
+  sheetStyles,
+} from '../styles/Sheet.styles';
 import { useTheme } from '../ThemeScope';
 import { useStableCallback } from '../useStableCallback';
 import { useStyles } from '../useStyles';
@@ -23,6 +29,8 @@ export function SheetSurface({ leaving, onDismiss, onGone, children }: Props) {
   const { colors } = useTheme();
   const styles = useStyles(sheetStyles);
   const sheet = useRef<ActionSheetRef>(null);
+  const { top, bottom } = useSafeAreaInsets();
+  const maxHeight = useWindowDimensions().height - top - bottom - HEADROOM;
 
   // Its owner has usually cleared what it showed by now, so it leaves with the content that it last had.
   const content = useRef(children);
@@ -80,7 +88,7 @@ export function SheetSurface({ leaving, onDismiss, onGone, children }: Props) {
     >
       <View
         onAccessibilityEscape={() => onDismiss(true)}
-        style={[styles.content, leaving && styles.leaving]}
+        style={[styles.content, { maxHeight }, leaving && styles.leaving]}
       >
         <SheetTurns>{content.current}</SheetTurns>
       </View>

@@ -14,7 +14,12 @@ export const appBarStyles = ({ colors, radius, space, touchTarget }: Theme) =>
     },
     dense: { minHeight: touchTarget },
     title: { flex: 1, flexDirection: 'row' },
-    words: { flexShrink: 1, paddingLeft: space.sm, paddingRight: space.xs },
+    words: {
+      flexShrink: 1,
+      paddingVertical: space.sm,
+      paddingLeft: space.sm,
+      paddingRight: space.xs,
+    },
     picker: { flexShrink: 1, borderRadius: radius.md },
     pickerContent: {
       flexDirection: 'row',

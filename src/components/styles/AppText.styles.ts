@@ -1,22 +1,24 @@
 import { StyleSheet } from 'react-native';
 import type { Theme } from '../../theme';
 
+/** Without `minWidth`, a browser lets a long word push out of its row. */
+const face = (fontFamily: string, fontSize: number, lineHeight: number) => ({
+  fontFamily,
+  fontSize,
+  lineHeight,
+  minWidth: 0,
+});
+
 export const textStyles = ({ font, fontSize }: Theme) =>
   StyleSheet.create({
-    display: { fontFamily: font.bold, fontSize: fontSize.xxl, lineHeight: 36 },
-    title: { fontFamily: font.bold, fontSize: fontSize.xl, lineHeight: 28 },
-    heading: { fontFamily: font.bold, fontSize: fontSize.lg, lineHeight: 24 },
-    body: { fontFamily: font.regular, fontSize: fontSize.md, lineHeight: 22 },
-    small: { fontFamily: font.regular, fontSize: fontSize.sm, lineHeight: 20 },
-    caption: {
-      fontFamily: font.regular,
-      fontSize: fontSize.xs,
-      lineHeight: 16,
-    },
+    display: face(font.bold, fontSize.xxl, 36),
+    title: face(font.bold, fontSize.xl, 28),
+    heading: face(font.bold, fontSize.lg, 24),
+    body: face(font.regular, fontSize.md, 22),
+    small: face(font.regular, fontSize.sm, 20),
+    caption: face(font.regular, fontSize.xs, 16),
     label: {
-      fontFamily: font.medium,
-      fontSize: fontSize.xs,
-      lineHeight: 16,
+      ...face(font.medium, fontSize.xs, 16),
       letterSpacing: 0.8,
       textTransform: 'uppercase',
     },

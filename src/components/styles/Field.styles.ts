@@ -46,6 +46,11 @@ export const fieldStyles = ({
       textAlignVertical: 'top',
     },
     suffix: { paddingRight: inset },
-    picked: { justifyContent: 'space-between', paddingHorizontal: inset },
+    picker: {
+      gap: space.sm,
+      paddingHorizontal: inset,
+      paddingVertical: space.sm,
+    },
+    picked: { flex: 1 },
   });
 };

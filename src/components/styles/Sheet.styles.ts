@@ -11,6 +11,9 @@ export const RISE = {
   overshootClamping: true,
 };
 
+/** Over the tallest content there is still the grip, and a strip of the screen behind. */
+export const HEADROOM = 20;
+
 /** Keeps a sheet in landscape readable, and clear of the notch. */
 const WIDEST = 560;
 /** A tall sheet shrinks from this to fit the screen and the keyboard. */

@@ -47,6 +47,6 @@ export const feedbackStyles = ({ colors, radius, space }: Theme) =>
       borderRadius: radius.round,
       backgroundColor: colors.accentTint,
     },
-    message: { maxWidth: MESSAGE_WIDTH },
+    words: { width: '100%', maxWidth: MESSAGE_WIDTH },
     statusAction: { marginTop: space.md, minWidth: ACTION_WIDTH },
   });

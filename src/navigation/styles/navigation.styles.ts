@@ -4,10 +4,11 @@ import type { Theme } from '../../theme';
 export const TAB_BAR_HEIGHT = 60;
 export const PILL = { width: 52, height: 30 };
 
-export const navigationStyles = ({ colors, fontSize, radius }: Theme) =>
+export const navigationStyles = ({ colors, font, fontSize, radius }: Theme) =>
   StyleSheet.create({
     backdrop: { flex: 1, backgroundColor: colors.page },
     tabLabel: { fontSize: fontSize.xs, lineHeight: 18 },
+    badge: { color: colors.onAccent, fontFamily: font.bold },
     pill: {
       ...PILL,
       alignItems: 'center',

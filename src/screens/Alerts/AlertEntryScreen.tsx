@@ -3,9 +3,8 @@ import { useWatch } from 'react-hook-form';
 import {
   ActionButton,
   ConfirmSheet,
+  FormPage,
   IconButton,
-  Page,
-  ScrollBody,
   useLeaveGuard,
   useToast,
 } from '../../components';
@@ -61,7 +60,7 @@ export function AlertEntryScreen({
   );
 
   return (
-    <Page
+    <FormPage
       title={editing ? 'Edit alert' : 'New alert'}
       actions={
         editing && (
@@ -73,6 +72,7 @@ export function AlertEntryScreen({
           />
         )
       }
+      notice={<PricesNotice symbols={symbols} />}
       footer={
         <ActionButton
           grow
@@ -82,10 +82,7 @@ export function AlertEntryScreen({
         />
       }
     >
-      <PricesNotice symbols={symbols} />
-      <ScrollBody>
-        <RuleFields control={control} quote={quote} onSubmit={submit} />
-      </ScrollBody>
+      <RuleFields control={control} quote={quote} onSubmit={submit} />
       <PenceSheet
         question={
           doubted && {
@@ -111,6 +108,6 @@ export function AlertEntryScreen({
       />
       {arming.prompt}
       {guard.prompt}
-    </Page>
+    </FormPage>
   );
 }

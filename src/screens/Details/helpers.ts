@@ -40,11 +40,11 @@ export function figuresOf(quote: Quote, daily: PriceSeries | null): Figure[] {
   return [
     { label: 'Open', text: price(quote.open || bar?.open) },
     { label: 'Previous close', text: price(quote.lastPrice - quote.change) },
+    { label: 'Volume', text: formatCompact(quote.volume) },
     {
       label: 'Day range',
       text: low && high ? `${price(low)} – ${price(high)}` : NO_VALUE,
     },
-    { label: 'Volume', text: formatCompact(quote.volume) },
     { label: '52-week high', text: price(quote.high52) },
     { label: '52-week low', text: price(quote.low52) },
     {

@@ -50,7 +50,7 @@ export const AlertRow = memo(({ alert, arm }: Props) => {
         contentStyle={styles.content}
       >
         <View style={styles.heading}>
-          <AppText weight="bold" numberOfLines={1} style={styles.symbol}>
+          <AppText weight="bold" style={styles.symbol}>
             {symbol}
           </AppText>
           <Tag tone={TONES[alert.state]}>{stateText}</Tag>

@@ -1,16 +1,13 @@
 import { useController, useWatch, type Control } from 'react-hook-form';
-import { View } from 'react-native';
 import {
   Field,
   FormTextField,
   Segments,
-  useStyles,
   type Segment,
 } from '../../../components';
 import type { Quote } from '../../../contract/market';
 import type { AlertCondition, AlertRule } from '../../../store/alerts/rules';
 import { explain, type AlertFormValues } from '../alertForm';
-import { alertsStyles } from '../styles/Alerts.styles';
 import { SymbolChoice } from './SymbolChoice';
 
 const CONDITIONS: Segment<AlertCondition>[] = [
@@ -26,7 +23,6 @@ interface Props {
 }
 
 export function RuleFields({ control, quote, onSubmit }: Props) {
-  const styles = useStyles(alertsStyles);
   const symbol = useController({ control, name: 'symbol' });
   // What the value may be depends on the condition.
   const { field: condition } = useController({
@@ -38,7 +34,7 @@ export function RuleFields({ control, quote, onSubmit }: Props) {
   const percent = condition.value === 'pctChange';
 
   return (
-    <View style={styles.fields}>
+    <>
       <SymbolChoice
         symbol={symbol.field.value}
         quote={quote}
@@ -65,6 +61,6 @@ export function RuleFields({ control, quote, onSubmit }: Props) {
         returnKeyType="done"
         onSubmitEditing={() => onSubmit()}
       />
-    </View>
+    </>
   );
 }

@@ -15,6 +15,7 @@ export const alertRowStyles = ({ space }: Theme) =>
       flexWrap: 'wrap',
       alignItems: 'center',
       columnGap: space.sm,
+      rowGap: space.xs / 2,
     },
     symbol: { flexShrink: 1 },
   });

@@ -11,11 +11,4 @@ export const alertsStyles = ({ space }: Theme) =>
       paddingBottom: ADD_BUTTON_CLEARANCE,
       gap: space.sm,
     },
-    fields: { gap: space.md },
-    symbol: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: space.sm,
-      padding: space.md,
-    },
   });

@@ -1,5 +1,11 @@
 import { View } from 'react-native';
-import { AppText, PageCard, Icon, Row, useStyles } from '../../../components';
+import {
+  AppText,
+  PageCard,
+  Tag,
+  Touchable,
+  useStyles,
+} from '../../../components';
 import type { Listing } from '../../../contract/market';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectIsInList } from '../../../store/watch';
@@ -23,28 +29,35 @@ export function ListingRow({ listing, listId, onChoose }: Props) {
   const spoken = [symbol, name, exchange, TYPE_NAMES[type]].join(', ');
   return (
     <PageCard flush>
-      <Row
+      <Touchable
         testID="search-result"
         aria-label={listed ? `${spoken}, in this list` : spoken}
-        title={symbol}
-        detail={name}
         onPress={() => onChoose(symbol)}
-        trailing={
-          <>
-            {listed && (
-              <Icon name="check-circle" size="sm" color="accentStrong" />
-            )}
-            <View style={styles.venue}>
-              <AppText variant="small" weight="medium" align="right">
-                {exchange}
-              </AppText>
-              <AppText variant="small" color="secondaryText" align="right">
-                {TYPE_NAMES[type]}
-              </AppText>
-            </View>
-          </>
-        }
-      />
+        contentStyle={styles.listing}
+      >
+        <View style={[styles.line, styles.wrapping]}>
+          <AppText weight="bold" style={styles.shrinking}>
+            {symbol}
+          </AppText>
+          {listed && <Tag>In list</Tag>}
+          <AppText
+            variant="small"
+            weight="medium"
+            align="right"
+            style={styles.exchange}
+          >
+            {exchange}
+          </AppText>
+        </View>
+        <View style={styles.line}>
+          <AppText variant="small" color="secondaryText" style={styles.name}>
+            {name}
+          </AppText>
+          <AppText variant="small" color="secondaryText">
+            {TYPE_NAMES[type]}
+          </AppText>
+        </View>
+      </Touchable>
     </PageCard>
   );
 }

@@ -29,6 +29,7 @@ export function AddressStep({ form, onDone }: Props) {
   return (
     <FormPage
       title={TITLE}
+      notice={<Failure message={errors.root?.message} />}
       footer={
         <ActionButton
           grow
@@ -54,7 +55,6 @@ export function AddressStep({ form, onDone }: Props) {
         returnKeyType="send"
         onSubmitEditing={isSubmitting ? undefined : () => send()}
       />
-      <Failure message={errors.root?.message} />
       <ActionButton
         kind="text"
         label="I already have a code"

@@ -68,6 +68,7 @@ export function CodeStep({
   return (
     <FormPage
       title={TITLE}
+      notice={<Failure message={errors.root?.message} />}
       footer={
         <ActionButton
           grow
@@ -91,7 +92,6 @@ export function CodeStep({
         returnKeyType="done"
         onSubmitEditing={isSubmitting ? undefined : () => submit()}
       />
-      <Failure message={errors.root?.message} />
       <View style={styles.links}>
         <ActionButton
           kind="text"

@@ -58,7 +58,7 @@ function PlainQuoteRow({ item, handle, onHold }: Props) {
         style={styles.fill}
         contentStyle={[styles.quote, Boolean(handle) && styles.beforeHandle]}
       >
-        <View style={[styles.line, styles.wrapping]}>
+        <View style={styles.line}>
           <AppText weight="bold">{symbol}</AppText>
           <AppText weight="bold" style={styles.figure}>
             {price}
@@ -69,7 +69,7 @@ function PlainQuoteRow({ item, handle, onHold }: Props) {
             variant="small"
             color="secondaryText"
             numberOfLines={1}
-            style={styles.fill}
+            style={styles.name}
           >
             {name}
           </AppText>

@@ -10,7 +10,8 @@ export const watchStyles = ({ space }: Theme) =>
       paddingVertical: space.sm + space.xs,
     },
     beforeHandle: { paddingRight: space.xs },
-    line: { flexDirection: 'row', columnGap: space.sm },
-    wrapping: { flexWrap: 'wrap' },
+    line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+    // A change that would leave the name less than this takes a line of its own.
+    name: { flexGrow: 1, flexBasis: '30%' },
     figure: { flexShrink: 1, marginLeft: 'auto' },
   });
