@@ -1,7 +1,8 @@
 import moment from 'moment';
 import type { CalendarDate } from '../contract/calendar';
 
-const DATE = 'D MMM YYYY';
+const DAY = 'D MMM';
+const DATE = `${DAY} YYYY`;
 const TIME = 'HH:mm';
 
 /** `3 Jan 2024` */
@@ -14,10 +15,11 @@ export function localDate(instant: number | string): CalendarDate {
   return moment(instant).format('YYYY-MM-DD');
 }
 
-/** In the phone's time: `15:04` today, `3 Jan 2024, 15:04` on any other day. */
+/** In the phone's time: `15:04` today, `3 Jan, 15:04` this year, else `3 Jan 2024, 15:04`. */
 export function formatInstant(instant: number | string, now: number): string {
   const time = moment(instant);
-  return time.format(time.isSame(now, 'day') ? TIME : `${DATE}, ${TIME}`);
+  const date = time.isSame(now, 'year') ? DAY : DATE;
+  return time.format(time.isSame(now, 'day') ? TIME : `${date}, ${TIME}`);
 }
 
 /** `last updated 15:04` */

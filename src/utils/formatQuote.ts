@@ -15,13 +15,21 @@ interface PriceStyle {
   display: CurrencyDisplay;
 }
 
-/** `$182.31`. A currency pair is a rate, and has no unit. */
+const MONEY_DECIMALS = 2;
+
+/**
+ * `$182.31`. A currency pair is a rate, and has no unit. A price that the user
+ * typed keeps its places, and is not padded to a quote's: `£36.000` reads as thousands.
+ */
 export function writePrice(
   price: number,
   { symbol, currency, display }: PriceStyle,
-  fewestDecimals = 0,
+  typedDecimals?: number,
 ): string {
-  const decimals = Math.max(priceDecimals(price, symbol), fewestDecimals);
+  const decimals =
+    typedDecimals === undefined
+      ? priceDecimals(price, symbol)
+      : Math.max(MONEY_DECIMALS, typedDecimals);
   return currency && !isCurrencyPair(symbol)
     ? formatMoney(price, currency, display, { decimals })
     : formatPrice(price, decimals);

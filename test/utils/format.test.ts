@@ -14,6 +14,7 @@ import {
   formatLastUpdated,
   localDate,
 } from '../../src/utils/formatDate';
+import { writePrice } from '../../src/utils/formatQuote';
 
 test.each([
   [182.314, '', '182.31'],
@@ -99,7 +100,7 @@ test('thousandths round and group as Intl does', () => {
   );
 });
 
-test('a fetch time has its date only when that is not today', () => {
+test('a fetch time has its date and year only when those are not today’s', () => {
   const fetched = new Date(2024, 0, 3, 23, 4).getTime();
   const hour = 3_600_000;
   expect(formatDate(localDate(fetched))).toBe('3 Jan 2024');
@@ -107,6 +108,16 @@ test('a fetch time has its date only when that is not today', () => {
     'last updated 23:04',
   );
   expect(formatLastUpdated(fetched, fetched + hour)).toBe(
+    'last updated 3 Jan, 23:04',
+  );
+  expect(formatLastUpdated(fetched, new Date(2025, 0, 3).getTime())).toBe(
     'last updated 3 Jan 2024, 23:04',
   );
+});
+
+test('a typed price is not padded to the places of a quote', () => {
+  const london = { symbol: 'AZN.L', currency: 'GBP', display: 'symbol' };
+  expect(writePrice(36, london)).toBe('£36.000');
+  expect(writePrice(36, london, 0)).toBe('£36.00');
+  expect(writePrice(36.125, london, 3)).toBe('£36.125');
 });

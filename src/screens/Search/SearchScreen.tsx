@@ -1,5 +1,10 @@
-import { useState } from 'react';
-import { ActivityIndicator, Keyboard, View } from 'react-native';
+import { useRef, useState } from 'react';
+import {
+  ActivityIndicator,
+  Keyboard,
+  View,
+  type TextInput,
+} from 'react-native';
 import {
   EmptyView,
   IconButton,
@@ -7,6 +12,7 @@ import {
   TextField,
   useStyles,
   useTheme,
+  useToast,
 } from '../../components';
 import { MAX_QUERY_LENGTH } from '../../contract/market';
 import { useAppSelector } from '../../hooks/useStore';
@@ -36,6 +42,13 @@ export function SearchScreen({
   const query = offline ? '' : text.trim();
   const search = useListingSearch(query, market);
   const adder = useAddSymbol();
+  const toast = useToast();
+  const field = useRef<TextInput>(null);
+
+  function clear() {
+    setText('');
+    field.current?.focus();
+  }
 
   function choose(symbol: string) {
     // A second tap can land while the screen slides away.
@@ -51,6 +64,7 @@ export function SearchScreen({
     } else if (params.purpose === 'alert') {
       navigation.popTo('AlertEntry', { symbol }, { merge: true });
     } else if (adder.add(params.listId, symbol)) {
+      toast(`Added ${symbol}`);
       navigation.goBack();
     }
   }
@@ -64,6 +78,7 @@ export function SearchScreen({
   return (
     <Page title="Search" subtitle={subtitles[params.purpose]}>
       <TextField
+        ref={field}
         label="Symbol or name"
         placeholder="e.g. AAPL, Apple or EUR/USD"
         value={text}
@@ -82,11 +97,7 @@ export function SearchScreen({
               <ActivityIndicator color={colors.accent} aria-label="Searching" />
             )}
             {text !== '' && (
-              <IconButton
-                icon="close-circle"
-                label="Clear"
-                onPress={() => setText('')}
-              />
+              <IconButton icon="close-circle" label="Clear" onPress={clear} />
             )}
           </View>
         }

@@ -51,7 +51,11 @@ export function StorageSection() {
           <Fragment key={symbol}>
             <Divider />
             <Row
-              icon="cloud-check-outline"
+              icon={
+                keptStates[symbol]?.phase === 'complete'
+                  ? 'cloud-check-outline'
+                  : 'cloud-download-outline'
+              }
               title={`${symbol} kept offline`}
               detail={describeKept(keptStates[symbol])}
               accessory={
