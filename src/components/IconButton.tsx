@@ -36,16 +36,9 @@ export function IconButton({
 }
 
 /** The round "+" that floats at the bottom right of its parent. */
-export function AddButton(
-  props: Pick<Props, 'label' | 'onPress' | 'disabled'>,
-) {
+export function AddButton(props: Pick<Props, 'label' | 'onPress'>) {
   const styles = useStyles(buttonStyles);
   return (
-    <IconButton
-      {...props}
-      icon="plus"
-      color="onAccent"
-      style={[styles.add, props.disabled && styles.addDisabled]}
-    />
+    <IconButton {...props} icon="plus" color="onAccent" style={styles.add} />
   );
 }

@@ -1,5 +1,5 @@
 import chunk from 'lodash/chunk';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from './AppText';
 import { segmentStyles } from './styles/Segments.styles';
 import { Touchable } from './Touchable';
@@ -20,7 +20,6 @@ interface Props<T> {
   onChange(value: T): void;
   /** Breaks many options into rows of this many. */
   columns?: number;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** Segmented buttons, of which the chosen one is tinted. */
@@ -30,11 +29,10 @@ export function Segments<T>({
   value,
   onChange,
   columns = options.length,
-  style,
 }: Props<T>) {
   const styles = useStyles(segmentStyles);
   return (
-    <View role="group" aria-label={label} style={[styles.frame, style]}>
+    <View role="group" aria-label={label} style={styles.frame}>
       {chunk(options, columns).map((line, lineIndex) => (
         <View
           key={lineIndex}

@@ -8,7 +8,6 @@ import { useStyles } from './useStyles';
 interface Switchable {
   value: boolean;
   onChange(value: boolean): void;
-  disabled?: boolean;
 }
 
 function Track({ on }: { on: boolean }) {
@@ -25,7 +24,6 @@ export function Toggle({
   label,
   value,
   onChange,
-  disabled,
 }: Switchable & { label: string }) {
   const styles = useStyles(toggleStyles);
   return (
@@ -33,7 +31,6 @@ export function Toggle({
       role="switch"
       aria-label={label}
       aria-checked={value}
-      disabled={disabled}
       onPress={() => onChange(!value)}
       style={styles.alone}
     >

@@ -8,7 +8,7 @@ import { dropIndex, edgePressure, scrollSpeed } from './dragGeometry';
 /** A slow frame scrolls no further than one of this length would. */
 const LONGEST_FRAME_MS = 50;
 
-export interface Drag {
+interface Drag {
   key: string;
   to: number;
   /** The row's place on screen, its height and the list's scroll offset, when it was lifted. */

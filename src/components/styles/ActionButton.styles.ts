@@ -41,6 +41,5 @@ export const buttonStyles = (theme: Theme) => {
       backgroundColor: colors.accentStrong,
       boxShadow: '0 4px 12px rgba(0, 0, 0, 0.24)',
     },
-    addDisabled: { opacity: 1, backgroundColor: colors.outline },
   });
 };

@@ -3,7 +3,8 @@ import { ActionButton, Divider, Row, Sheet } from '../../../../components';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
 import { resendRefused, selectRefused } from '../../../../store/sync/outbox';
 import { syncRequested } from '../../../../store/sync/syncSlice';
-import { countChanges, describeRecord } from './helpers';
+import { counted } from '../../../../utils/counted';
+import { describeRecord } from './helpers';
 
 const MOST_LISTED = 50;
 
@@ -28,7 +29,7 @@ export function RefusedRow() {
           <Row
             icon="cloud-alert-outline"
             color="noticeText"
-            title={`${countChanges(refused.length)} not backed up`}
+            title={`${counted(refused.length, 'change')} not backed up`}
             chevron
             onPress={() => setOpen(true)}
           />
@@ -52,7 +53,7 @@ export function RefusedRow() {
         {unlisted > 0 && (
           <Row
             color="secondaryText"
-            title={`And another ${countChanges(unlisted)}`}
+            title={`And another ${counted(unlisted, 'change')}`}
           />
         )}
       </Sheet>

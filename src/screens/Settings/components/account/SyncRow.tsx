@@ -6,7 +6,7 @@ import { selectUnsentCount } from '../../../../store/sync/outbox';
 import { selectSync, syncRequested } from '../../../../store/sync/syncSlice';
 import type { ThemeColors } from '../../../../theme';
 import { formatInstant } from '../../../../utils/formatDate';
-import { countChanges } from './helpers';
+import { counted } from '../../../../utils/counted';
 
 interface Look {
   title: string;
@@ -34,7 +34,7 @@ export function SyncRow() {
   // Only a pause adds lines, so that changing a setting does not shift the rows under the finger.
   const lines = [
     pausedBy,
-    pausedBy && unsent > 0 && `${countChanges(unsent)} waiting`,
+    pausedBy && unsent > 0 && `${counted(unsent, 'change')} waiting`,
     lastSyncAt === null
       ? 'Not synced yet'
       : `Last sync ${formatInstant(lastSyncAt, clock.now())}`,

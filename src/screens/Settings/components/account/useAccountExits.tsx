@@ -4,13 +4,14 @@ import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
 import { describeFailure } from '../../../../store/account/describeFailure';
 import { deleteAccount, signOut } from '../../../../store/account/session';
 import { selectUnsentCount } from '../../../../store/sync/outbox';
-import { countChanges } from './helpers';
+import { counted } from '../../../../utils/counted';
 
 /** Signing out and deleting the account, each behind a question. Render `sheets`. */
 export function useAccountExits() {
   const dispatch = useAppDispatch();
   const toast = useToast();
   const unsent = useAppSelector(selectUnsentCount);
+  const waiting = counted(unsent, 'change');
   const [asking, setAsking] = useState<'signOut' | 'delete' | null>(null);
   const [deleting, setDeleting] = useState(false);
   const close = () => setAsking(null);
@@ -34,9 +35,7 @@ export function useAccountExits() {
         title="Sign out?"
         message={
           unsent > 0
-            ? `Your data stays on this phone. ${countChanges(
-                unsent,
-              )} will not be backed up until you sign in again.`
+            ? `Your data stays on this phone. ${waiting} will not be backed up until you sign in again.`
             : 'Your data stays on this phone, and stops syncing.'
         }
         confirmLabel="Sign out"
