@@ -39,6 +39,15 @@ test('Watch, Search and Details are accessible', async ({ phone, page }) => {
   await phone.button('Details').tap();
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await auditScreen(phone, 'Details', page.getByTestId('news-row'));
+
+  await page.setViewportSize({ width: 320, height: 568 });
+  await phone.airplaneMode(true);
+  await phone.open('/details/EUR%2FUSD');
+  await auditScreen(
+    phone,
+    'Details, with nothing to tap',
+    phone.text(/^News will load/),
+  );
 });
 
 test('the chart and its sheets are accessible', async ({ phone }) => {

@@ -117,10 +117,17 @@ test('signing in explains each mistake, and a refused session asks to sign in ag
   await expect(syncStatus(phone)).toContainText(
     /Sync paused.*1 change waiting/s,
   );
+  await goTo(phone, 'Watch');
+  const settingsTab = page.getByRole('tab', { name: 'Settings' });
+  await expect(settingsTab).toHaveAccessibleName('Settings, sign in again');
+  await expect(settingsTab).toContainText('!');
+  await settingsTab.tap();
   await phone.button('Sign in again').tap();
   await expect(page.getByLabel('Email address')).toHaveValue(INVESTOR);
   await phone.button('Send code').tap();
   await enterCode(phone, backend);
+  await expect(settingsTab).toHaveAccessibleName('Settings');
+  await expect(settingsTab).not.toContainText('!');
 
   await phone.button('1 change not backed up').tap();
   await expect(phone.text(/Enter a name/)).toBeVisible();

@@ -1,5 +1,6 @@
+import type { Locator } from '@playwright/test';
 import { expect, pointIn, test } from './support';
-import { listRecords } from './watchList';
+import { listRecords, watchRow } from './watchList';
 
 test('a link opens a chart above the tabs, and nothing that it should not', async ({
   phone,
@@ -118,4 +119,36 @@ test('an open sheet stays on screen when the phone turns', async ({
   await expect(lastRow).toBeInViewport({ ratio: 0.9 });
   await phone.rotate();
   await expect(lastRow).toBeInViewport({ ratio: 0.9 });
+});
+
+test('a toast covers nothing on a small phone', async ({ phone, page }) => {
+  const toast = page.getByTestId('toast');
+  const expectAbove = (upper: Locator, lower: Locator) =>
+    expect(async () => {
+      const { y, height } = await upper.boundingBox();
+      expect(y + height).toBeLessThanOrEqual((await lower.boundingBox()).y);
+    }).toPass({ timeout: 2000 });
+  const name = 'W'.repeat(40);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await phone.open('/details/KO');
+  await phone.seed(listRecords(name, ['AAPL']));
+
+  await phone.button('Add to list').tap();
+  await phone.button(name).tap();
+  await expect(phone.text(`Added to ${name}`)).toBeInViewport({ ratio: 1 });
+  await expectAbove(toast, phone.button('Set alert'));
+
+  await phone.button('Back').tap();
+  await phone.touch.longPress(watchRow(phone, 'KO'));
+  await phone.button('Remove').tap();
+  await expect(toast).toContainText('Removed KO');
+  await expectAbove(page.getByTestId('watch-list'), toast);
+  await expectAbove(toast, page.getByTestId('ad-slot'));
+
+  await watchRow(phone, 'AAPL').tap();
+  await phone.rotate();
+  await phone.button('Save').tap();
+  await expect(toast).toHaveText('Chart saved');
+  await expectAbove(toast, page.getByTestId('chart-plot'));
+  await expect(toast).toHaveCount(0);
 });

@@ -40,6 +40,7 @@ test('Search retries a failure, drops a late reply, refuses a duplicate and read
 
   await field.fill('eurusd');
   await phone.button(/^EUR\/USD, .*, Currency$/).tap();
+  await expect(page.getByTestId('toast')).toHaveText('Added EUR/USD');
   await expect(watchRow(phone, 'EUR/USD')).toContainText(/\d\.\d{4}/);
 });
 
