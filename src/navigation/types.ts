@@ -31,8 +31,12 @@ export type StackRoutes = {
   SignIn: undefined;
 };
 
-export type ScreenProps<Name extends keyof StackRoutes> =
-  NativeStackScreenProps<StackRoutes, Name>;
+export type RouteProps<Name extends keyof StackRoutes> = NativeStackScreenProps<
+  StackRoutes,
+  Name
+>;
+
+export type { RouteProps as ScreenProps };
 
 declare global {
   namespace ReactNavigation {

@@ -10,7 +10,7 @@ import {
 } from '../../components';
 import { useFollowQuotes } from '../../hooks/useQuote';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import type { ScreenProps } from '../../navigation/types';
+import type { RouteProps } from '../../navigation/types';
 import { deleteAlert } from '../../store/alerts/edits';
 import type { AlertRule } from '../../store/alerts/rules';
 import { describeRule } from '../../store/alerts/wording';
@@ -27,7 +27,7 @@ import { useArming } from './useArming';
 export function AlertEntryScreen({
   navigation,
   route,
-}: ScreenProps<'AlertEntry'>) {
+}: RouteProps<'AlertEntry'>) {
   const dispatch = useAppDispatch();
   const toast = useToast();
   // One id for the form's life, so a double tap on Save makes one alert.

@@ -2,7 +2,7 @@ import { IconButton, Page, ScrollBody, SectionLabel } from '../../components';
 import { useNews } from '../../hooks/useNews';
 import { useQuote } from '../../hooks/useQuote';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import type { ScreenProps } from '../../navigation/types';
+import type { RouteProps } from '../../navigation/types';
 import { refreshQuotes } from '../../store/market/refreshQuotes';
 import { selectQuoteFetchedAt } from '../../store/market/selectors';
 import { ConnectionNotice } from '../shared/ConnectionNotice';
@@ -11,7 +11,7 @@ import { QuoteCard } from './components/QuoteCard';
 import { SymbolActions } from './components/SymbolActions';
 import { SymbolNews } from './components/SymbolNews';
 
-export function DetailsScreen({ navigation, route }: ScreenProps<'Details'>) {
+export function DetailsScreen({ navigation, route }: RouteProps<'Details'>) {
   const { symbol } = route.params;
   const dispatch = useAppDispatch();
   const quote = useQuote(symbol);

@@ -8,13 +8,13 @@ import {
   useTheme,
 } from '../../components';
 import { useAppSelector } from '../../hooks/useStore';
-import type { ScreenProps } from '../../navigation/types';
+import type { RouteProps } from '../../navigation/types';
 import { useServices } from '../../services/ServicesContext';
 import { selectConnection } from '../../store/market/selectors';
 import { webHost } from '../../utils/webHost';
 import { newsStyles } from './styles/News.styles';
 
-export function ArticleScreen({ route }: ScreenProps<'Article'>) {
+export function ArticleScreen({ route }: RouteProps<'Article'>) {
   const { ArticleView } = useServices();
   const { colors } = useTheme();
   const styles = useStyles(newsStyles);

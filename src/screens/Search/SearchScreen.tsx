@@ -16,7 +16,7 @@ import {
 } from '../../components';
 import { MAX_QUERY_LENGTH } from '../../contract/market';
 import { useAppSelector } from '../../hooks/useStore';
-import type { ScreenProps } from '../../navigation/types';
+import type { RouteProps } from '../../navigation/types';
 import { selectConnection } from '../../store/market/selectors';
 import { selectRecord } from '../../store/records';
 import { selectSettings } from '../../store/settings';
@@ -28,7 +28,7 @@ import { useListingSearch } from './useListingSearch';
 export function SearchScreen({
   navigation,
   route: { params },
-}: ScreenProps<'Search'>) {
+}: RouteProps<'Search'>) {
   const { colors } = useTheme();
   const styles = useStyles(searchStyles);
   const { market } = useAppSelector(selectSettings);

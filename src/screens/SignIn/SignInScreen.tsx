@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useStore } from 'react-redux';
 import { useLeaveGuard } from '../../components';
 import { useAppSelector } from '../../hooks/useStore';
-import type { ScreenProps } from '../../navigation/types';
+import type { RouteProps } from '../../navigation/types';
 import { selectAccount, selectOtherOwner } from '../../store/account/selectors';
 import type { RootState } from '../../store/types';
 import { AddressStep } from './components/AddressStep';
@@ -16,7 +16,7 @@ type Step =
   | { name: 'bringAlong'; email: string; owner: string }
   | { name: 'code'; email: string; bringAlong: boolean };
 
-export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
+export function SignInScreen({ navigation }: RouteProps<'SignIn'>) {
   const store = useStore<RootState>();
   const account = useAppSelector(selectAccount);
   const returning = account.session === 'expired' ? account.owner : null;
