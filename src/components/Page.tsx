@@ -51,7 +51,10 @@ export function Page({
       <ToastBar />
       {banner}
       <View
-        style={[Boolean(footer) && styles.footer, { paddingBottom: homeBar }]}
+        style={[
+          Boolean(footer || homeBar) && styles.footer,
+          { paddingBottom: homeBar },
+        ]}
       >
         {footer && <View style={styles.buttons}>{footer}</View>}
       </View>

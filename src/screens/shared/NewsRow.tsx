@@ -9,8 +9,14 @@ import { newsRowStyles } from './styles/NewsRow.styles';
 const HEADLINE_LINES = 4;
 const SUMMARY_LINES = 3;
 
+interface Props {
+  item: NewsItem;
+  /** The symbol that the screen is about, which needs no tag. */
+  subject?: string;
+}
+
 /** One headline's card, which opens the article. */
-export function NewsRow({ item }: { item: NewsItem }) {
+export function NewsRow({ item, subject }: Props) {
   const navigation = useNavigation();
   const published = useTimeText(now => formatInstant(item.publishedAt, now));
   const styles = useStyles(newsRowStyles);
@@ -36,7 +42,7 @@ export function NewsRow({ item }: { item: NewsItem }) {
           </AppText>
         ) : null}
         <View style={styles.byline}>
-          {item.symbol && <Tag>{item.symbol}</Tag>}
+          {item.symbol && item.symbol !== subject && <Tag>{item.symbol}</Tag>}
           <AppText
             variant="caption"
             weight="medium"

@@ -38,5 +38,5 @@ export function SymbolNews({
   }
   return items
     .slice(0, MOST_HEADLINES)
-    .map(item => <NewsRow key={item.id} item={item} />);
+    .map(item => <NewsRow key={item.id} item={item} subject={symbol} />);
 }
