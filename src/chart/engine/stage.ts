@@ -5,7 +5,7 @@ import {
   volumeLayers,
   type Layer,
 } from '../paint/layers';
-import { setLegend } from '../paint/legend';
+import { LEGEND_SHARE, setLegend } from '../paint/legend';
 import type { Studio } from '../paint/studio';
 import { inheritTiles, keepTiles, untiled } from '../paint/tiledLayer';
 import type { Band } from '../view/layout';
@@ -16,8 +16,6 @@ const VOLUME_SHARE = 0.15;
 /** Shares of the price pane left free above and below the prices. */
 const PRICE_MARGIN = { top: 0.04, foot: 0.18 };
 const SUB_PANE_MARGIN = 5;
-/** A legend taller than this share of its pane lies over the plot. */
-const MAX_LEGEND_SHARE = 0.3;
 
 function buildPane(
   studio: Studio,
@@ -28,9 +26,8 @@ function buildPane(
 ): Pane {
   'worklet';
   const traces = studies.flatMap(study => study.traces);
-  const legend = setLegend(studio, scene, studies, scene.series.day.length - 1);
-  const top =
-    band.top + Math.min(legend.height, band.height * MAX_LEGEND_SHARE);
+  const legend = setLegend(studio, scene, { ...band, studies }, null);
+  const top = band.top + Math.min(legend.height, band.height * LEGEND_SHARE);
   return {
     ...band,
     studies,

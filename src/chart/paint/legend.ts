@@ -1,22 +1,22 @@
 import type { Study } from '../../indicators/study';
 import type { Scene } from '../engine/state';
-import { readStudy } from '../scales/readout';
+import type { Band } from '../view/layout';
 import { tint } from './colors';
 import type { Frame } from './frame';
+import { wordingsOf, type Word, type Wording } from './legendWords';
 import type { Studio } from './studio';
 import { LINE_HEIGHT, paintPlate, textWidth, write } from './text';
+
+/** The most of a pane that is kept for its legend. */
+export const LEGEND_SHARE = 0.36;
+/** The most of the price pane that the crosshair's values may cover. The zoom buttons have the rest. */
+const READING_SHARE = 0.74;
 
 const MARGIN = { side: 8, top: 3 };
 const WORD_GAP = 6;
 const STUDY_GAP = 6;
-const PLATE_OPACITY = 0.78;
+const PLATE_OPACITY = 0.85;
 const PLATE_PADDING = 3;
-
-interface Word {
-  text: string;
-  color: string;
-  width: number;
-}
 
 interface Row {
   width: number;
@@ -25,74 +25,84 @@ interface Row {
 
 /** A pane's indicator names and their values at one bar. */
 export interface Legend {
-  bar: number;
+  /** The crosshair's. Null stands for the latest. */
+  bar: number | null;
   height: number;
   rows: Row[];
   /** The same for legends that look the same. */
   key: string;
 }
 
-function wordsOf(
-  studio: Studio,
-  scene: Scene,
-  study: Study,
-  bar: number,
-  named: boolean,
-): Word[] {
+function widthOf(studio: Studio, words: Word[]): number {
   'worklet';
-  const { colors, inks } = scene.theme;
-  const word = (text: string, color: string): Word => ({
-    text,
-    color,
-    width: textWidth(studio, text) + WORD_GAP,
-  });
-  const words = [word(study.title, colors.text)];
-  if (study.note) {
-    return [...words, word(study.note, colors.secondaryText)];
-  }
-  readStudy(study, scene.series, bar, scene.symbol).forEach(value => {
-    const { trend, ink } = value.trace;
-    const trendColor =
-      trend && (trend[bar] >= 0 ? colors.upText : colors.downText);
-    words.push(
-      word(named ? value.named : value.figure, trendColor ?? inks[ink]),
-    );
-  });
-  return words;
+  return words.reduce(
+    (sum, word) => sum + textWidth(studio, word.text) + WORD_GAP,
+    0,
+  );
 }
 
-function widthOf(words: Word[]): number {
+/** A study starts a new row sooner than break across two. */
+function setRows(studio: Studio, studies: Word[][], room: number): Row[] {
   'worklet';
-  return words.reduce((sum, word) => sum + word.width, 0);
-}
-
-/** A study's lines are named when that fits one row; otherwise their colours tell them apart. */
-function setRows(
-  studio: Studio,
-  scene: Scene,
-  studies: Study[],
-  bar: number,
-): Row[] {
-  'worklet';
-  const room = scene.layout.plot.width - MARGIN.side;
   const rows: Row[] = [];
-  studies.forEach(study => {
-    const named = wordsOf(studio, scene, study, bar, true);
-    const words =
-      widthOf(named) <= room
-        ? named
-        : wordsOf(studio, scene, study, bar, false);
+  studies.forEach(words =>
     words.forEach((word, index) => {
-      const needed = index === 0 ? widthOf(words) + STUDY_GAP : word.width;
+      const width = widthOf(studio, [word]);
+      const needed = index === 0 ? widthOf(studio, words) + STUDY_GAP : width;
       if (rows.length === 0 || rows[rows.length - 1].width + needed > room) {
         rows.push({ width: 0, words: [] });
       }
       const row = rows[rows.length - 1];
       const x = row.width + (index === 0 && row.width > 0 ? STUDY_GAP : 0);
       row.words.push({ ...word, x });
-      row.width = x + word.width;
-    });
+      row.width = x + width;
+    }),
+  );
+  return rows;
+}
+
+/** The longest wording that leaves the plot clear. Under the crosshair, the values matter more than the plot. */
+function fitRows(
+  studio: Studio,
+  scene: Scene,
+  pane: Band & { studies: Study[] },
+  bar: number | null,
+): Row[] {
+  'worklet';
+  const room = scene.layout.plot.width - MARGIN.side;
+  const rowsIn = (share: number): number =>
+    Math.max(1, Math.floor((pane.height * share - MARGIN.top) / LINE_HEIGHT));
+  const clear = rowsIn(LEGEND_SHARE);
+  const most =
+    bar === null ? clear : rowsIn(pane.top === 0 ? READING_SHARE : 1);
+  const studies = pane.studies.map(study => {
+    const ways = wordingsOf(scene, study, bar ?? scene.series.day.length - 1);
+    // Where their names take more than a row, colours tell the lines apart.
+    return widthOf(studio, ways.named) > room
+      ? { ...ways, named: ways.plain }
+      : ways;
   });
+  const tries: [Wording, number][] = [
+    ['named', clear],
+    ['plain', clear],
+    ['brief', most],
+    ['first', most],
+    ['title', most],
+  ];
+  let rows: Row[] = [];
+  for (const [wording, limit] of tries) {
+    const words = studies.map(ways => ways[wording]);
+    rows = setRows(studio, words, room);
+    if (rows.length <= limit) {
+      return rows;
+    }
+  }
+
+  const color = scene.theme.colors.secondaryText;
+  for (let hidden = 1; rows.length > most; hidden++) {
+    const titles = studies.slice(0, -hidden).map(ways => ways.title);
+    rows = setRows(studio, [...titles, [{ text: `+${hidden}`, color }]], room);
+  }
   return rows;
 }
 
@@ -128,11 +138,11 @@ export function paintLegend(
 export function setLegend(
   studio: Studio,
   scene: Scene,
-  studies: Study[],
-  bar: number,
+  pane: Band & { studies: Study[] },
+  bar: number | null,
 ): Legend {
   'worklet';
-  const rows = setRows(studio, scene, studies, bar);
+  const rows = fitRows(studio, scene, pane, bar);
   return {
     bar,
     rows,

@@ -141,8 +141,9 @@ export function paintPane(
       crosshair.y ?? yOfValue(stage.panes[0].scale, scene.series.close[focus]);
     tags.unshift(...paintCrosshairLevel(frame, pane, y, focus));
   }
-  if (pane.legend.bar !== focus) {
-    pane.legend = setLegend(studio, scene, pane.studies, focus);
+  const reading = crosshair?.bar ?? null;
+  if (pane.legend.bar !== reading) {
+    pane.legend = setLegend(studio, scene, pane, reading);
   }
   replay('legend', pane.legend.key, inner =>
     paintLegend(inner, pane.legend, pane.top),

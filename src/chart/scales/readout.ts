@@ -3,7 +3,7 @@ import type { PriceSeries } from '../../types';
 import { formatPercent } from '../../utils/format';
 import { dateLabel, valueLabel } from './labels';
 
-interface ReadoutCell {
+export interface ReadoutCell {
   heading: string;
   figure: string;
 }
