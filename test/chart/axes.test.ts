@@ -189,13 +189,28 @@ describe('candles', () => {
 
 describe('dates', () => {
   test.each([
-    [20, ['15', '22', 'May']],
+    [20, ['15', '22', 'May', '2024']],
     [100, ['2024', 'Feb', 'Mar', 'Apr', 'May']],
     [500, ['Jul', 'Oct', '2023', 'Apr', 'Jul', 'Oct', '2024', 'Apr']],
   ])('at %i bars are ranked by year, month and day', (count, labels) => {
     expect(dateAxis(zoomTo(createRig().load(wavyBars(1000)), count))).toEqual(
       labels,
     );
+  });
+
+  test('in view name their month and year when no tick does', () => {
+    const bars = wavyBars(10, { last: '1980-12-23' });
+    expect(dateAxis(zoomTo(createRig().load(bars), 20))).toEqual([
+      '15',
+      '22',
+      'Dec 1980',
+    ]);
+  });
+
+  test('are marked all the way where monthly rows give way to daily ones', () => {
+    const months = rollUp(wavyBars(1900, { last: '1998-12-31' }), 'M');
+    const bars = [...months, ...wavyBars(240, { last: '1999-12-10' })];
+    expect(dateAxis(zoomTo(createRig().load(bars), 500))).toContain('Jul');
   });
 
   test('a week that spans New Year is one bar, in two months', () => {

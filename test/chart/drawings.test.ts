@@ -132,3 +132,38 @@ describe('a saved drawing', () => {
     expect(rig.last('needsBars').total).toBeGreaterThanOrEqual(1000);
   });
 });
+
+describe('labels', () => {
+  const labelsOf = (rig, drawn) => mark(rig, { sketches: [drawn] }).labels();
+
+  test('a text at the top of the pane is whole', () => {
+    const rig = armed('text').tap([150, 2]);
+    const drawn = {
+      ...sketch('text', ...rig.last('placed').pins),
+      text: 'Top',
+    };
+    expect(
+      labelsOf(rig, drawn).find(({ text }) => text === 'Top').y,
+    ).toBeGreaterThan(4);
+  });
+
+  test('a retracement leaves the move that it measures uncovered', () => {
+    const rig = createRig().load(bars);
+    const ends = labelsOf(rig, sketch('fibonacci', ...MAY))
+      .filter(({ text }) => text.includes('%'))
+      .map(({ x, width }) => x + width);
+    expect(ends).toHaveLength(7);
+    expect(Math.max(...ends)).toBeLessThan(rig.xOf('2024-05-01'));
+  });
+
+  test('a level next to the last price keeps its tag', () => {
+    const { date, close } = bars.at(-1);
+    const labels = labelsOf(
+      createRig().load(bars),
+      sketch('horizontal', pin(date, close - 0.1)),
+    );
+    expect(labels.map(({ text }) => text)).toEqual(
+      expect.arrayContaining([close.toFixed(2), (close - 0.1).toFixed(2)]),
+    );
+  });
+});

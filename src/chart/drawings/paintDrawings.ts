@@ -111,6 +111,7 @@ export function paintDrawings(frame: Frame, engine: StagedEngine): Tag[] {
         y: tagged.y,
         text: priceLabel(tagged.price, frame.scene.symbol),
         color,
+        yields: true,
       });
     }
   });

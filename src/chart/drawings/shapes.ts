@@ -35,6 +35,7 @@ export function shapeOf(engine: StagedEngine, sketch: Sketch): Shape {
   const figure = tool.figure(ends, {
     width,
     text: sketch.text,
+    widthOf: text => textWidth(studio, text) + 2 * LABEL_PADDING,
     yOfPrice: price => yOfValue(scale, price),
     priceLabel: price => priceLabel(price, scene.symbol),
   });

@@ -19,6 +19,7 @@ export interface Figure {
 export interface Sheet {
   width: number;
   text: string;
+  widthOf(label: string): number;
   yOfPrice(price: number): number;
   priceLabel(price: number): string;
 }
@@ -33,6 +34,8 @@ export interface Tool {
 
 const RETRACEMENTS = [0, 23.6, 38.2, 50, 61.8, 78.6, 100];
 const LABEL_LIFT = 7;
+/** From a text's anchor to its middle. It goes under the anchor where there is less headroom. */
+const TEXT = { lift: 18, headroom: 28 };
 /** Both ends can share a bar once days are compressed. The shape still needs a body. */
 const MIN_WIDTH = 12;
 
@@ -85,17 +88,22 @@ export const TOOLS = {
         };
       });
       const inView = right > 0 && left < sheet.width;
+      // Beside the levels, labels hide none of the move that they measure.
+      const beside = left - LABEL_LIFT >= sheet.widthOf(levels[1].text);
+      const labels = levels.map(({ from: { y }, text }) =>
+        beside
+          ? { x: left - LABEL_LIFT, y, text, align: 1 }
+          : {
+              x: Math.max(0, left + LABEL_LIFT),
+              y: y - LABEL_LIFT,
+              text,
+              align: 0,
+            },
+      );
       return {
         lines: [...levels, { from, to, brush: 'dashed' }],
         shades: [{ from: levels[2].from, to: levels[4].to }],
-        labels: inView
-          ? levels.map(level => ({
-              x: Math.max(0, left + LABEL_LIFT),
-              y: level.from.y - LABEL_LIFT,
-              text: level.text,
-              align: 0,
-            }))
-          : [],
+        labels: inView ? labels : [],
       };
     },
   },
@@ -135,7 +143,7 @@ export const TOOLS = {
         labels: [
           {
             x: at.x,
-            y: at.y - 2.5 * LABEL_LIFT,
+            y: at.y + (at.y < TEXT.headroom ? TEXT.lift : -TEXT.lift),
             text,
             align: 0.5,
             framed: true,

@@ -1,5 +1,5 @@
 import type { Pane } from '../engine/state';
-import type { DateTick } from '../scales/dateTicks';
+import { dateCaption, type DateTick } from '../scales/dateTicks';
 import { tickLabel } from '../scales/labels';
 import { valueAt, yOfValue } from '../scales/valueScale';
 import { valueTicks } from '../scales/valueTicks';
@@ -9,6 +9,7 @@ import type { Frame } from './frame';
 import { paintPlate, textWidth, write, writeWithin } from './text';
 
 const TAG_HEIGHT = 18;
+const TAG_CLEARANCE = (TAG_HEIGHT + LABEL_SIZE) / 2;
 /** Sub-panes are short, so they take fewer ticks for their height. */
 const SUB_PANE_DENSITY = 0.85;
 
@@ -20,6 +21,8 @@ interface AxisLabel {
 /** A label on a coloured plate. Ticks give way to it. */
 export interface Tag extends AxisLabel {
   color: string;
+  /** It moves aside for an earlier tag, where another would be left out. */
+  yields?: boolean;
 }
 
 export function paneTicks(frame: Frame, pane: Pane): AxisLabel[] {
@@ -73,13 +76,21 @@ export function paintValueAxis(
   const x = plot.width + AXIS_PADDING;
   const room = valueAxisWidth - 2 * AXIS_PADDING + 2;
   const taken: number[] = [];
-  tags.forEach(tag => {
-    const y = clamp(
-      tag.y,
+  const inPane = (y: number): number =>
+    clamp(
+      y,
       pane.top + TAG_HEIGHT / 2,
       pane.top + pane.height - TAG_HEIGHT / 2,
     );
-    if (taken.every(other => Math.abs(other - y) >= TAG_HEIGHT)) {
+  const tagNear = (y: number) =>
+    taken.find(other => Math.abs(other - y) < TAG_HEIGHT);
+  tags.forEach(tag => {
+    let y = inPane(tag.y);
+    const rival = tagNear(y);
+    if (tag.yields && rival !== undefined) {
+      y = inPane(rival + (y < rival ? -1 : 1) * (TAG_HEIGHT + 1));
+    }
+    if (tagNear(y) === undefined) {
       taken.push(y);
       const plate = {
         x: plot.width + 1,
@@ -92,7 +103,7 @@ export function paintValueAxis(
     }
   });
   ticks.forEach(({ y, text }) => {
-    if (taken.every(other => Math.abs(other - y) >= TAG_HEIGHT - 1)) {
+    if (taken.every(other => Math.abs(other - y) >= TAG_CLEARANCE)) {
       writeWithin(canvas, studio, text, x, y, colors.secondaryText, room);
     }
   });
@@ -119,19 +130,32 @@ export function paintDateAxis(
     paintPlate(canvas, studio, plate, colors.text);
     write(canvas, studio, tag.text, plate.x + AXIS_PADDING, y, colors.surface);
   }
-  ticks.forEach(tick => {
-    const width = textWidth(studio, tick.text);
-    const x = tick.x - width / 2;
-    if (x >= 0 && (x + width < plate.x || x > plate.x + plate.width)) {
+  const isClear = (x: number, width: number): boolean =>
+    x >= 0 && (x + width < plate.x || x > plate.x + plate.width);
+  const labels = ticks
+    .map(tick => {
+      const width = textWidth(studio, tick.text);
+      return { ...tick, x: tick.x - width / 2, width };
+    })
+    .filter(({ x, width }) => isClear(x, width));
+
+  const caption = dateCaption(scene.series, frame.view, labels);
+  const room = valueAxisWidth - AXIS_PADDING - 2;
+  const corner = plot.width + AXIS_PADDING;
+  const captioned = caption !== null && isClear(corner, room);
+  if (captioned) {
+    writeWithin(canvas, studio, caption, corner, y, colors.text, room);
+  }
+  labels.forEach(({ text, x, width, rank }) => {
+    if (!captioned || x + width <= plot.width) {
+      const minor = rank === ticks[ticks.length - 1].rank;
       write(
         canvas,
         studio,
-        tick.text,
+        text,
         x,
         y,
-        tick.rank === ticks[ticks.length - 1].rank
-          ? colors.secondaryText
-          : colors.text,
+        minor ? colors.secondaryText : colors.text,
       );
     }
   });

@@ -19,7 +19,11 @@ const OPACITY = { history: 0.14, window: 0.2, plate: 0.85 };
 function skylineOf(stage: Stage, span: Span, size: Size): SkPath {
   'worklet';
   const { close } = stage.scene.series;
-  const steps = Math.max(1, Math.round(size.width / POINTS_PER_SAMPLE));
+  const steps = clamp(
+    span.length - 1,
+    1,
+    Math.round(size.width / POINTS_PER_SAMPLE),
+  );
   const levels = Array.from({ length: steps + 1 }, (_, step) =>
     Math.log(
       close[

@@ -6,7 +6,7 @@ import {
   monthOf,
   slotOfDay,
 } from '../view/timeline';
-import { xOfSlot, type Viewport } from '../view/viewport';
+import { barsInView, xOfSlot, type Viewport } from '../view/viewport';
 import { SHORT_MONTHS } from './labels';
 
 const COMFORTABLE_GAP = 40;
@@ -57,7 +57,12 @@ export function dateTicks(
   const firstDay = dayOfSlot(series, firstSlot);
   const lastDay = dayOfSlot(series, lastSlot);
   const usual = DAYS_PER_BAR[series.compression];
-  const actual = (lastDay - firstDay) / (lastSlot - firstSlot);
+  // Where sparse history gives way to dense, the dense part sets the cut.
+  const middleSlot = Math.floor((firstSlot + lastSlot) / 2);
+  const actual = Math.min(
+    (lastDay - firstDay) / (lastSlot - firstSlot),
+    (lastDay - dayOfSlot(series, middleSlot)) / (lastSlot - middleSlot),
+  );
   const monthWidth =
     (width / view.count) *
     (DAYS_PER_BAR.M / (actual > usual * SPARSE ? actual : usual));
@@ -95,4 +100,22 @@ export function dateTicks(
     });
   }
   return ticks;
+}
+
+/** What the ticks leave unsaid of the dates in view: their year, or their month too. */
+export function dateCaption(
+  series: PriceSeries,
+  view: Viewport,
+  ticks: DateTick[],
+): string | null {
+  'worklet';
+  if (ticks.some(tick => tick.rank === 'year')) {
+    return null;
+  }
+  const [first, last] = barsInView(view, series.day.length);
+  const month = monthOf(series.day[Math.round((first + last) / 2)]);
+  const year = String(Math.floor(month / 12));
+  return ticks.some(tick => tick.rank === 'month')
+    ? year
+    : `${SHORT_MONTHS[month % 12]} ${year}`;
 }

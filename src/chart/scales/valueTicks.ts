@@ -1,8 +1,8 @@
 const STEPS = [1, 2, 2.5, 5, 10];
-const COMFORTABLE_GAP = 40;
+const COMFORTABLE_GAP = 36;
 const SMALLEST_GAP = 15;
-/** Round steps are at most twice the step asked for, so asking for six gives at least three. */
-const TICKS_ASKED_FOR = 6;
+/** Round steps are at most twice the step asked for, so asking for eight gives at least four. */
+const TICKS_ASKED_FOR = 8;
 
 /** Round numbers spread evenly over a decade of a log scale, densest first. */
 const DECADE_SPLITS = [
