@@ -64,6 +64,11 @@ export function moneyIn(
   };
 }
 
+/** `10 @ $100.00` */
+export function lot(quantity: number, price: string): string {
+  return `${formatQuantity(quantity)} @ ${price}`;
+}
+
 /** `3 open positions` */
 export function positionCount(positions: readonly Held[]): string {
   const open = positions.filter(({ holding }) => !isClosed(holding));

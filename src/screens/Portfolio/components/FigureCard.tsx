@@ -45,10 +45,12 @@ function Headline({ main, change }: Record<'main' | 'change', Figure>) {
       </View>
       <View {...spoken(change)} style={styles.line}>
         <ChangeFigure style={styles.words}>{change.text}</ChangeFigure>
-        <AppText variant="small" color="secondaryText">
-          {change.label}
-        </AppText>
-        <PartialTag figure={change} />
+        <View style={styles.line}>
+          <AppText variant="small" color="secondaryText">
+            {change.label}
+          </AppText>
+          <PartialTag figure={change} />
+        </View>
       </View>
     </View>
   );

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import {
   AppText,
   ChangeFigure,
@@ -6,14 +6,15 @@ import {
   Touchable,
   useStyles,
 } from '../../../components';
-import { portfolioStyles } from '../styles/Portfolio.styles';
+import { NARROW_SCREEN, portfolioStyles } from '../styles/Portfolio.styles';
 
 interface Props {
   title: string;
   tag?: string;
   warning?: string;
   amount?: string;
-  detail: string;
+  /** Phrases, each kept on one line where it can be. */
+  details: string[];
   /** A signed figure, shown under the amount. */
   change?: string;
   /** Why the row carries a warning. */
@@ -31,7 +32,7 @@ export function FigureRow({
   tag,
   warning,
   amount,
-  detail,
+  details,
   change,
   problem,
   note,
@@ -39,6 +40,9 @@ export function FigureRow({
   ...press
 }: Props) {
   const styles = useStyles(portfolioStyles);
+  const variant =
+    useWindowDimensions().width < NARROW_SCREEN ? 'caption' : 'small';
+  const detail = details.join(' · ');
   const spoken = [title, tag, warning, detail, amount, change, problem, note];
   return (
     <Touchable
@@ -46,35 +50,48 @@ export function FigureRow({
       aria-label={spoken.filter(Boolean).join(', ')}
       contentStyle={[styles.rowContent, beforeControl && styles.beforeControl]}
     >
-      <View style={styles.line}>
-        <AppText weight="bold" style={styles.words}>
-          {title}
-        </AppText>
-        {tag ? <Tag>{tag}</Tag> : null}
-        {warning ? <Tag tone="warning">{warning}</Tag> : null}
+      <View style={[styles.line, styles.apart]}>
+        <View style={[styles.line, styles.words]}>
+          <AppText weight="bold" style={styles.words}>
+            {title}
+          </AppText>
+          {tag ? <Tag>{tag}</Tag> : null}
+        </View>
         {amount ? (
-          <AppText weight="bold" style={styles.figure}>
+          <AppText weight="bold" style={styles.words}>
             {amount}
           </AppText>
         ) : null}
       </View>
-      <View style={styles.line}>
-        <AppText variant="small" color="secondaryText" style={styles.words}>
-          {detail}
-        </AppText>
+      <View style={[styles.line, styles.apart]}>
+        {details.map(phrase => (
+          <AppText
+            key={phrase}
+            variant={variant}
+            color="secondaryText"
+            style={styles.words}
+          >
+            {phrase}
+          </AppText>
+        ))}
         {change ? (
-          <ChangeFigure variant="small" style={styles.figure}>
+          <ChangeFigure variant={variant} style={styles.words}>
             {change}
           </ChangeFigure>
         ) : null}
       </View>
-      {problem ? (
-        <AppText variant="small" color="noticeText">
-          {problem}
-        </AppText>
+      {warning ? (
+        <View style={styles.line}>
+          <Tag tone="warning">{warning}</Tag>
+          {problem ? (
+            <AppText variant={variant} color="noticeText" style={styles.words}>
+              {problem}
+            </AppText>
+          ) : null}
+        </View>
       ) : null}
       {note ? (
-        <AppText variant="small" numberOfLines={2}>
+        <AppText variant={variant} numberOfLines={2}>
           {note}
         </AppText>
       ) : null}

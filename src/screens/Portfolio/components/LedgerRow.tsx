@@ -3,11 +3,10 @@ import { View } from 'react-native';
 import { PageCard, IconButton, useStyles } from '../../../components';
 import { cashFlow, type Problem } from '../../../ledger';
 import type { Transaction } from '../../../types';
-import { formatQuantity } from '../../../utils/format';
 import { formatDate } from '../../../utils/formatDate';
 import { explain, nameEntry } from '../explain';
 import { counted } from '../../../utils/counted';
-import type { Money } from '../helpers';
+import { lot, type Money } from '../helpers';
 import { portfolioStyles } from '../styles/Portfolio.styles';
 import { useMoney } from '../useMoney';
 import { FigureRow } from './FigureRow';
@@ -18,16 +17,16 @@ function describe(transaction: Transaction, money: Money) {
   if (type === 'Split') {
     return {
       amount: `${ratioTo}:${ratioFrom}`,
-      detail: `${counted(ratioTo ?? 0, 'new share')} for ${ratioFrom} old`,
+      terms: [`${counted(ratioTo ?? 0, 'new share')} for ${ratioFrom} old`],
     };
   }
   const gross =
     type === 'Dividend' && quantity === 0
       ? `${money.amount(amount)} in total`
-      : `${formatQuantity(quantity)} @ ${money.entered(price)}`;
+      : lot(quantity, money.entered(price));
   return {
     amount: money.signed(cashFlow(transaction)),
-    detail: fee ? `${gross} · fee\u00a0${money.entered(fee)}` : gross,
+    terms: fee ? [gross, `fee ${money.entered(fee)}`] : [gross],
   };
 }
 
@@ -42,7 +41,7 @@ interface Props {
 function PlainLedgerRow({ transaction, problem, onEdit, onDelete }: Props) {
   const styles = useStyles(portfolioStyles);
   const money = useMoney(transaction.currency);
-  const { amount, detail } = describe(transaction, money);
+  const { amount, terms } = describe(transaction, money);
   return (
     <PageCard flush style={styles.row}>
       <View style={styles.fill}>
@@ -50,7 +49,7 @@ function PlainLedgerRow({ transaction, problem, onEdit, onDelete }: Props) {
           testID="transaction-row"
           title={transaction.type}
           amount={amount}
-          detail={`${formatDate(transaction.date)} · ${detail}`}
+          details={[formatDate(transaction.date), ...terms]}
           warning={problem && 'Not counted'}
           problem={problem && explain(problem)}
           note={transaction.note}

@@ -9,8 +9,7 @@ import {
 } from '../../../components';
 import { realizedIncome, type Held, type Holding } from '../../../ledger';
 import type { RowGroup } from '../../../store/portfolio';
-import { formatQuantity } from '../../../utils/format';
-import { SIDE_LABELS } from '../helpers';
+import { lot, SIDE_LABELS } from '../helpers';
 import { portfolioStyles } from '../styles/Portfolio.styles';
 import { useMoney } from '../useMoney';
 import { FigureRow } from './FigureRow';
@@ -43,10 +42,7 @@ export function OpenRows({
               tag={SIDE_LABELS[book.side]}
               warning={reviewWarning(holding)}
               amount={money.amount(book.value)}
-              detail={[
-                formatQuantity(book.quantity),
-                money.price(book.averagePrice),
-              ].join(' @ ')}
+              details={[lot(book.quantity, money.price(book.averagePrice))]}
               change={money.profit(book.unrealized, book.unrealizedPct)}
               beforeControl={Boolean(handle)}
               onPress={() => onOpen(symbol)}
@@ -67,7 +63,7 @@ function ClosedRow({ symbol, holding, onOpen }: Held & Opens) {
         testID="closed-row"
         title={symbol}
         warning={reviewWarning(holding)}
-        detail="Realized income"
+        details={['Realized income']}
         change={money.signed(realizedIncome(holding))}
         onPress={() => onOpen(symbol)}
       />

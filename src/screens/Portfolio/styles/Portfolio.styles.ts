@@ -1,6 +1,9 @@
 import { StyleSheet } from 'react-native';
 import type { Theme } from '../../../theme';
 
+/** Under this width a row's second line is set smaller, so that usual figures still share it. */
+export const NARROW_SCREEN = 360;
+
 export const portfolioStyles = ({ space }: Theme) =>
   StyleSheet.create({
     fill: { flex: 1 },
@@ -22,7 +25,7 @@ export const portfolioStyles = ({ space }: Theme) =>
       paddingHorizontal: space.md,
       paddingVertical: space.sm + space.xs,
     },
-    beforeControl: { paddingRight: space.xs },
+    beforeControl: { paddingRight: 0 },
     control: { alignSelf: 'center' },
     line: {
       flexDirection: 'row',
@@ -31,5 +34,6 @@ export const portfolioStyles = ({ space }: Theme) =>
       columnGap: space.sm,
     },
     words: { flexShrink: 1 },
-    figure: { flexShrink: 1, marginLeft: 'auto', textAlign: 'right' },
+    // What wraps starts at the left, so that a long row reads as one column.
+    apart: { justifyContent: 'space-between' },
   });

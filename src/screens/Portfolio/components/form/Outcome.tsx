@@ -1,3 +1,4 @@
+import round from 'lodash/round';
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
@@ -18,6 +19,21 @@ import { counted } from '../../../../utils/counted';
 import { formStyles } from '../../styles/TransactionForm.styles';
 import { useMoney } from '../../useMoney';
 
+/** The characters that fit beside Save on the narrowest phone, at each size. */
+const FITS = { body: 18, small: 21 };
+const PREVIEW_DECIMALS = 4;
+
+function sizeFor({ length }: string) {
+  if (length <= FITS.body) {
+    return 'body';
+  }
+  return length <= FITS.small ? 'small' : 'caption';
+}
+
+/** Drops the long tail that a ratio such as 1:3 leaves. */
+const roughly = (shares: number) =>
+  shares < 1 ? shares : round(shares, PREVIEW_DECIMALS);
+
 function Shown({ label, text }: Record<'label' | 'text', string>) {
   return (
     <View
@@ -28,7 +44,9 @@ function Shown({ label, text }: Record<'label' | 'text', string>) {
       <AppText variant="caption" color="secondaryText">
         {label}
       </AppText>
-      <AppText weight="bold">{text}</AppText>
+      <AppText variant={sizeFor(text)} weight="bold">
+        {text}
+      </AppText>
     </View>
   );
 }
@@ -54,8 +72,8 @@ function SplitOutcome({
   const lines =
     shares &&
     SIDES.filter(side => shares.before[side] > 0).map(side => {
-      const before = formatQuantity(shares.before[side]);
-      const after = counted(shares.after[side], 'share');
+      const before = formatQuantity(roughly(shares.before[side]));
+      const after = counted(roughly(shares.after[side]), 'share');
       return `${before} → ${after}${side === 'short' ? ' short' : ''}`;
     });
   return (

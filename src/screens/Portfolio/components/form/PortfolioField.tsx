@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { PageCard, ChoiceSheet, Row } from '../../../../components';
+import { PageCard, ChoiceSheet, Field, Row } from '../../../../components';
 import { useAppSelector } from '../../../../hooks/useStore';
 import {
   FIRST_PORTFOLIO_NAME,
@@ -18,23 +18,27 @@ interface Props {
 export function PortfolioField({ portfolio, onChange }: Props) {
   const portfolios = useAppSelector(selectPortfolios);
   const [choosing, setChoosing] = useState(false);
+  const name = portfolio?.name ?? FIRST_PORTFOLIO_NAME;
   const several = portfolios.length > 1;
   return (
-    <PageCard flush>
-      <Row
-        title="Portfolio"
-        value={portfolio?.name ?? FIRST_PORTFOLIO_NAME}
-        chevron={several}
-        onPress={several ? () => setChoosing(true) : undefined}
-      />
-      <ChoiceSheet
-        open={choosing}
-        onClose={() => setChoosing(false)}
-        title="Add to portfolio"
-        choices={portfolios.map(portfolioChoice)}
-        value={portfolio?.id ?? ''}
-        onChoose={onChange}
-      />
-    </PageCard>
+    <Field label="Portfolio">
+      <PageCard flush>
+        <Row
+          icon="briefcase-outline"
+          title={name}
+          aria-label={`Portfolio: ${name}`}
+          chevron={several}
+          onPress={several ? () => setChoosing(true) : undefined}
+        />
+        <ChoiceSheet
+          open={choosing}
+          onClose={() => setChoosing(false)}
+          title="Add to portfolio"
+          choices={portfolios.map(portfolioChoice)}
+          value={portfolio?.id ?? ''}
+          onChoose={onChange}
+        />
+      </PageCard>
+    </Field>
   );
 }
