@@ -26,8 +26,8 @@ describe('the parameter form', () => {
   });
 
   test.each([
-    [{ fast: '' }, 'fast', 'Enter a number'],
-    [{ signal: 'nine' }, 'signal', 'Enter a number, like 12.5'],
+    [{ fast: '' }, 'fast', 'Enter a whole number from 1 to 500'],
+    [{ signal: 'nine' }, 'signal', 'Enter a whole number from 1 to 500'],
     [{ fast: '2.5' }, 'fast', 'Enter a whole number from 1 to 500'],
     [{ fast: '501' }, 'fast', 'Enter a whole number from 1 to 500'],
     [{ slow: '-3' }, 'slow', 'Enter a whole number from 1 to 500'],

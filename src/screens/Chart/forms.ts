@@ -15,13 +15,15 @@ export const drawingTextForm = z.object({
 
 type Typed = Record<string, string>;
 
-/** Reads typed parameters, then holds them to the indicator's own rules. */
+/** Reads typed parameters, then holds them to the indicator's own rules, which also word the fault in a count. */
 export function paramsForm({
   params,
   schema,
 }: IndicatorDefinition): z.ZodType<Params, Typed> {
   const numbers: z.ZodType<Partial<Params>, Typed> = z.object(
-    mapValues(params, () => decimalSchema),
+    mapValues(params, ({ whole }) =>
+      whole ? decimalSchema.catch(NaN) : decimalSchema,
+    ),
   );
   return numbers.pipe(schema());
 }

@@ -28,7 +28,7 @@ export type Destination =
   | { kind: 'date'; date: CalendarDate; count: number }
   | { kind: 'since'; date: CalendarDate };
 
-export type Step =
+type Step =
   | { kind: 'load'; date: CalendarDate }
   | { kind: 'compress'; compression: Compression }
   | { kind: 'show' };

@@ -9,7 +9,7 @@ import {
 } from '../records';
 import type { AppThunk, RootState } from '../types';
 
-export const MAX_DRAWINGS = 200;
+const MAX_DRAWINGS = 200;
 const MAX_UNDO_STEPS = 100;
 /** A close that has moved by a smaller share was corrected, not split: even 101:100 moves it twice as far. */
 const SMALLEST_SPLIT = 0.005;

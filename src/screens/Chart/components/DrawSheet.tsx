@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { TOOLS, type Chart } from '../../../chart';
 import type { ChartDrawing } from '../../../chart/types';
 import { Divider, Notice, Row, Sheet, useStyles } from '../../../components';
-import { MAX_DRAWINGS } from '../../../store/workspace';
+import { refusalToDraw } from '../../../store/workspace';
 import { formatPrice, priceDecimals } from '../../../utils/format';
 import { formatDate } from '../../../utils/formatDate';
 import type { DrawingEditor } from '../hooks/useDrawingEditor';
@@ -30,7 +30,7 @@ function whereabouts({ tool, points }: ChartDrawing, symbol: string): string {
 export function DrawSheet({ symbol, editor, chart, ...sheet }: Props) {
   const styles = useStyles(chartSheetStyles);
   const { drawings, onSelect } = editor.chartOptions;
-  const full = drawings.length >= MAX_DRAWINGS;
+  const refusal = refusalToDraw(drawings);
 
   const closeAnd = (act: () => void) => () => {
     sheet.onClose();
@@ -50,12 +50,9 @@ export function DrawSheet({ symbol, editor, chart, ...sheet }: Props) {
 
   return (
     <Sheet {...sheet} title="Draw" flush>
-      {full && (
+      {refusal && (
         <View style={styles.note}>
-          <Notice
-            inset
-            message={`A chart holds up to ${MAX_DRAWINGS} drawings. Delete one to add another.`}
-          />
+          <Notice inset message={refusal} />
         </View>
       )}
       {TOOL_IDS.map(tool => (
@@ -63,7 +60,7 @@ export function DrawSheet({ symbol, editor, chart, ...sheet }: Props) {
           key={tool}
           icon={TOOLS[tool].icon}
           title={TOOLS[tool].name}
-          disabled={full}
+          disabled={refusal !== null}
           onPress={closeAnd(() => editor.arm(tool))}
         />
       ))}

@@ -1,4 +1,4 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { ChartOverview, TOOLS, type Chart } from '../../../chart';
 import {
   AppText,
@@ -8,7 +8,11 @@ import {
   useStyles,
 } from '../../../components';
 import type { DrawingEditor } from '../hooks/useDrawingEditor';
-import { BAR_TEXT, dockStyles } from '../styles/Dock.styles';
+import {
+  BAR_TEXT,
+  dockStyles,
+  FULL_TOOLBAR_WIDTH,
+} from '../styles/Dock.styles';
 import { Dock } from './Dock';
 import { InkPicker } from './InkPicker';
 
@@ -22,6 +26,7 @@ interface Props {
 function Strip({ editor, chart }: Pick<Props, 'editor' | 'chart'>) {
   const styles = useStyles(dockStyles);
   const { armed } = editor.chartOptions;
+  const narrow = useWindowDimensions().width < FULL_TOOLBAR_WIDTH;
   if (armed) {
     return (
       <View role="status" aria-live="polite" style={styles.hint}>
@@ -43,7 +48,7 @@ function Strip({ editor, chart }: Pick<Props, 'editor' | 'chart'>) {
     <ScrollView
       horizontal
       persistentScrollbar
-      contentContainerStyle={styles.inks}
+      contentContainerStyle={[styles.inks, narrow && styles.narrowInks]}
     >
       <InkPicker value={editor.selected.ink} onChange={editor.recolour} />
     </ScrollView>

@@ -91,6 +91,10 @@ export function IndicatorSheet({
     initial: IndicatorSetup | ActiveIndicator;
   }>();
   const refusal = refused && refusalToAdd(active, refused);
+  // After a refusal, only those whose removal would make room.
+  const listed = refusal
+    ? active.filter(({ definition }) => definition.pane === refused.pane)
+    : active;
 
   function close() {
     setQuery('');
@@ -158,7 +162,7 @@ export function IndicatorSheet({
       >
         {active.length > 0 && (refusal || !query.trim()) && (
           <SheetSection title="On this chart">
-            {active.map((indicator, index) => (
+            {listed.map((indicator, index) => (
               <ActiveRow
                 key={index}
                 indicator={indicator}

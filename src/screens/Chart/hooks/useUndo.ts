@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { useAppDispatch } from '../../../hooks/useStore';
-import { changeDrawings, type DrawingChange } from '../../../store/workspace';
-
-const MAX_UNDO_STEPS = 100;
+import {
+  changeDrawings,
+  withUndoStep,
+  type DrawingChange,
+} from '../../../store/workspace';
 
 /** Newest first. */
 type Steps = DrawingChange[][];
@@ -21,8 +23,7 @@ export function useUndo(): Undo {
   const [[past, future], setSteps] = useState<[Steps, Steps]>([[], []]);
   const make = (changes: DrawingChange[]) => dispatch(changeDrawings(changes));
   return {
-    apply: changes =>
-      setSteps([[make(changes), ...past].slice(0, MAX_UNDO_STEPS), []]),
+    apply: changes => setSteps([withUndoStep(past, make(changes)), []]),
     undo: () => setSteps([past.slice(1), [make(past[0]), ...future]]),
     redo: () => setSteps([[make(future[0]), ...past], future.slice(1)]),
     canUndo: past.length > 0,

@@ -26,7 +26,6 @@ export const dockStyles = ({ colors, radius, space, touchTarget }: Theme) => {
     buttonsBeside: { width: FULL_TOOLBAR_WIDTH, height: touchTarget },
     group: row,
     rounded: { borderRadius: radius.md },
-    centred: { alignItems: 'center' },
     track: {
       position: 'absolute',
       inset: space.xs,
@@ -58,5 +57,7 @@ export const dockStyles = ({ colors, radius, space, touchTarget }: Theme) => {
     hintText: { flex: 1 },
     done: { paddingHorizontal: space.md },
     inks: { flexGrow: 1, justifyContent: 'center' },
+    // Leaves half a swatch at the edge, which says that the row scrolls.
+    narrowInks: { paddingLeft: space.lg },
   });
 };

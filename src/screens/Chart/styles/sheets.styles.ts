@@ -2,6 +2,8 @@ import { StyleSheet } from 'react-native';
 import type { Theme } from '../../../theme';
 
 const SWATCH = 28;
+/** Two fields to a line on the narrowest phone, and three in landscape. */
+const NARROWEST_FIELD = 136;
 
 export const chartSheetStyles = ({ colors, radius, space }: Theme) =>
   StyleSheet.create({
@@ -17,9 +19,9 @@ export const chartSheetStyles = ({ colors, radius, space }: Theme) =>
     },
     progress: { flex: 1, gap: space.sm, paddingRight: space.sm },
     grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-    // Two to a line.
-    cell: { flexGrow: 1, flexBasis: '40%' },
+    cell: { flexGrow: 1, flexBasis: NARROWEST_FIELD },
     inks: { flexDirection: 'row', flexWrap: 'wrap' },
+    inkLine: { flexDirection: 'row' },
     round: { borderRadius: radius.round },
     centred: { alignItems: 'center' },
     swatch: {
