@@ -23,14 +23,20 @@ const TOUCHES: FingerWorklets = {
   cancel: fingersCancel,
 };
 
-/** The panes and their axes, with the controls that float over them. */
-export function ChartPlot({ chart }: { chart: Chart }) {
+interface Props {
+  chart: Chart;
+  /** Puts the view's buttons beside the plot, for a screen with more width than height to spare. */
+  rail?: boolean;
+}
+
+/** The panes and their axes, with the controls that move them. */
+export function ChartPlot({ chart, rail }: Props) {
   const { options, scene, rest, link, resize } = chart.parts;
   const styles = useStyles(chartStyles);
   const gesture = useFingers(link, TOUCHES);
   const focus = scene && rest && describeBar(scene, rest);
 
-  return (
+  const plot = (
     <View style={styles.plot} onLayout={onSize(resize)}>
       <PictureCanvas picture={link.pictures.plot} />
       {scene && rest && (
@@ -64,11 +70,22 @@ export function ChartPlot({ chart }: { chart: Chart }) {
               edge={options.edge}
               gap={link.gap}
               plotWidth={scene.layout.plot.width}
+              paneHeight={scene.layout.panes[0].height}
               onRetry={options.onRetryHistory}
             />
-            {!options.armed && <ViewButtons link={link} rest={rest} />}
+            {!rail && !options.armed && <ViewButtons link={link} rest={rest} />}
           </View>
         </>
+      )}
+    </View>
+  );
+  return (
+    <View style={styles.withRail}>
+      {plot}
+      {rail && (
+        <View style={styles.rail}>
+          {scene && rest && <ViewButtons upright link={link} rest={rest} />}
+        </View>
       )}
     </View>
   );

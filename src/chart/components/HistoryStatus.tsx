@@ -6,8 +6,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import {
   AppText,
-  ActionButton,
   Icon,
+  Touchable,
   useStyles,
   useTheme,
   type IconName,
@@ -18,6 +18,8 @@ import { EMPTY_SHARE } from '../view/viewport';
 
 const FADE_FROM = 0.6;
 const FADE_TO = 0.8;
+/** A shorter pane has room for the words alone. */
+const ICON_FROM_HEIGHT = 190;
 
 const LOADING = { text: 'Loading older bars' };
 
@@ -33,12 +35,13 @@ interface Props {
   edge: HistoryEdge;
   gap: SharedValue<number>;
   plotWidth: number;
+  paneHeight: number;
   onRetry(): void;
 }
 
 /** Says what lies before the oldest bar, in the room beside it. */
 export const HistoryStatus = memo(
-  ({ edge, gap, plotWidth, onRetry }: Props) => {
+  ({ edge, gap, plotWidth, paneHeight, onRetry }: Props) => {
     const styles = useStyles(chartStyles);
     const { colors } = useTheme();
     const { text, icon } = STATUS[edge];
@@ -56,24 +59,42 @@ export const HistoryStatus = memo(
       };
     });
 
+    const failed = edge === 'failed';
+    const words = (
+      <>
+        {paneHeight >= ICON_FROM_HEIGHT && (
+          <View style={styles.statusIcon}>
+            {icon ? (
+              <Icon name={icon} />
+            ) : (
+              <ActivityIndicator color={colors.accent} aria-label={text} />
+            )}
+          </View>
+        )}
+        <AppText variant="caption" color="secondaryText" align="center">
+          {text}
+        </AppText>
+      </>
+    );
     return (
-      <View style={[{ width }, edge !== 'failed' && styles.untouchable]}>
+      <View style={[{ width }, !failed && styles.untouchable]}>
         <Animated.View style={[styles.status, place]}>
-          {icon ? (
-            <Icon name={icon} />
+          {failed ? (
+            <Touchable
+              aria-label="Retry"
+              onPress={onRetry}
+              style={styles.statusPlate}
+              contentStyle={styles.statusContent}
+            >
+              {words}
+              <AppText variant="small" weight="bold" color="accentStrong">
+                Retry
+              </AppText>
+            </Touchable>
           ) : (
-            <ActivityIndicator color={colors.accent} aria-label={text} />
-          )}
-          <AppText
-            variant="caption"
-            color="secondaryText"
-            align="center"
-            style={styles.statusText}
-          >
-            {text}
-          </AppText>
-          {edge === 'failed' && (
-            <ActionButton label="Retry" kind="tinted" onPress={onRetry} />
+            <View style={[styles.statusPlate, styles.statusContent]}>
+              {words}
+            </View>
           )}
         </Animated.View>
       </View>

@@ -16,7 +16,7 @@ import { MAX_BARS, MIN_BARS } from '../view/viewport';
 const REPEAT_AFTER_MS = 350;
 const REPEAT_EVERY_MS = 130;
 
-interface ButtonProps {
+interface RoundButtonProps {
   icon: IconName;
   label: string;
   disabled?: boolean;
@@ -24,7 +24,7 @@ interface ButtonProps {
 }
 
 /** Repeats while it is held. */
-function RoundButton({ icon, label, disabled, onPress }: ButtonProps) {
+function RoundButton({ icon, label, disabled, onPress }: RoundButtonProps) {
   const styles = useStyles(chartStyles);
   const [held, setHeld] = useState(false);
   const press = useStableCallback(onPress);
@@ -52,38 +52,45 @@ function RoundButton({ icon, label, disabled, onPress }: ButtonProps) {
       contentStyle={styles.buttonContent}
     >
       <View style={styles.buttonFace}>
-        <Icon name={icon} size="sm" color="text" />
+        <View collapsable={false} style={disabled && styles.faded}>
+          <Icon name={icon} size="sm" color="text" />
+        </View>
       </View>
     </Touchable>
   );
 }
 
-/** Sits mid-plot over the volume, clear of the latest bars. The zoom buttons never shift under the thumb. */
-export const ViewButtons = memo(
-  ({ link, rest }: { link: Link; rest: Rest }) => {
-    const styles = useStyles(chartStyles);
-    return (
-      <View style={styles.buttons}>
+interface Props {
+  link: Link;
+  rest: Rest;
+  /** In a column beside the plot. Otherwise they float over the volume, clear of the latest bars. */
+  upright?: boolean;
+}
+
+/** Latest comes and goes without shifting the zoom buttons under the thumb. */
+export const ViewButtons = memo(({ link, rest, upright }: Props) => {
+  const styles = useStyles(chartStyles);
+  return (
+    <View style={upright ? styles.buttonColumn : styles.buttons}>
+      <RoundButton
+        icon="minus"
+        label="Zoom out"
+        disabled={rest.count >= MAX_BARS}
+        onPress={() => link.runStaged(zoomStep, -1)}
+      />
+      <RoundButton
+        icon="plus"
+        label="Zoom in"
+        disabled={rest.count <= MIN_BARS}
+        onPress={() => link.runStaged(zoomStep, 1)}
+      />
+      {!rest.atLatest && (
         <RoundButton
-          icon="minus"
-          label="Zoom out"
-          disabled={rest.count >= MAX_BARS}
-          onPress={() => link.runStaged(zoomStep, -1)}
+          icon="chevron-double-right"
+          label="Latest"
+          onPress={() => link.runStaged(showLatest)}
         />
-        <RoundButton
-          icon="plus"
-          label="Zoom in"
-          disabled={rest.count <= MIN_BARS}
-          onPress={() => link.runStaged(zoomStep, 1)}
-        />
-        {!rest.atLatest && (
-          <RoundButton
-            icon="chevron-double-right"
-            label="Latest"
-            onPress={() => link.runStaged(showLatest)}
-          />
-        )}
-      </View>
-    );
-  },
-);
+      )}
+    </View>
+  );
+});

@@ -4,10 +4,10 @@ import type { Theme } from '../../theme';
 const READOUT_HEIGHT = 40;
 const BUTTON_FACE = 34;
 const BUTTONS = 3;
-const STATUS_TEXT_WIDTH = 88;
 
 export const chartStyles = ({
   colors,
+  disabledOpacity,
   radius,
   shadow,
   space,
@@ -15,16 +15,31 @@ export const chartStyles = ({
 }: Theme) =>
   StyleSheet.create({
     plot: { flex: 1, overflow: 'hidden', backgroundColor: colors.surface },
+    withRail: { flex: 1, flexDirection: 'row' },
+    rail: { width: touchTarget, marginRight: space.xs },
     readout: { height: READOUT_HEIGHT, alignSelf: 'stretch' },
     overview: { flex: 1, height: touchTarget },
+    emptyTrack: {
+      position: 'absolute',
+      inset: space.xs,
+      borderRadius: radius.sm,
+      backgroundColor: colors.grid,
+    },
     touchArea: { position: 'absolute' },
     overlay: {
       position: 'absolute',
       justifyContent: 'center',
       pointerEvents: 'box-none',
     },
-    status: { alignItems: 'center', gap: space.xs },
-    statusText: { maxWidth: STATUS_TEXT_WIDTH },
+    // The margin is for the legend's first row.
+    status: { alignItems: 'center', marginTop: space.md },
+    statusPlate: {
+      maxWidth: '100%',
+      borderRadius: radius.md,
+      backgroundColor: colors.surface,
+    },
+    statusContent: { alignItems: 'center', padding: space.xs },
+    statusIcon: { marginBottom: space.xs },
     untouchable: { pointerEvents: 'none' },
     buttons: {
       position: 'absolute',
@@ -35,7 +50,15 @@ export const chartStyles = ({
       flexDirection: 'row',
       pointerEvents: 'box-none',
     },
+    buttonColumn: {
+      flex: 1,
+      flexDirection: 'column-reverse',
+      paddingBottom: space.xs,
+    },
+    // Only a disabled button's icon fades, or the bars would show through it.
+    faded: { opacity: disabledOpacity },
     buttonTarget: {
+      opacity: 1,
       width: touchTarget,
       height: touchTarget,
       borderRadius: radius.round,

@@ -40,6 +40,7 @@ export function ChartDesk({ symbol, look }: Props) {
   const { left, right } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const landscape = width > height;
+  const sides = { paddingLeft: left, paddingRight: right };
   const [sheet, setSheet] = useState<SheetName | null>(null);
 
   const history = useBarHistory(symbol, look.compression);
@@ -72,24 +73,26 @@ export function ChartDesk({ symbol, look }: Props) {
     <View style={styles.screen}>
       <ChartHeader
         symbol={symbol}
-        series={history.stale ? null : series}
+        history={history}
         readout={landscape && <ChartReadout chart={chart} onAppBar />}
       />
-      <View style={[styles.body, { marginLeft: left, marginRight: right }]}>
-        {!landscape && (
-          <View style={styles.readoutRow}>
-            <ChartReadout chart={chart} />
-          </View>
-        )}
-        {series && (
+      {!landscape && (
+        <View style={[styles.readoutRow, series && styles.ruled]}>
+          <ChartReadout chart={chart} />
+        </View>
+      )}
+      {series && (
+        <View style={[styles.notice, sides]}>
           <ConnectionNotice
             fetchedAt={history.fetchedAt}
             stale={history.stale}
           />
-        )}
+        </View>
+      )}
+      <View style={[styles.body, sides]}>
         <ToastBar />
         <View style={styles.body}>
-          <ChartPlot chart={chart} />
+          <ChartPlot chart={chart} rail={landscape} />
           {!series && (
             <View style={styles.status}>
               <ChartStatus symbol={symbol} history={history} />
