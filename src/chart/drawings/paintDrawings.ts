@@ -12,15 +12,9 @@ const SHADE_OPACITY = 0.1;
 const LABEL_GROUND_OPACITY = 0.9;
 const HANDLE = { halo: 16, ring: 6.5, core: 4.5, haloOpacity: 0.16 };
 
-function paintShape(
-  frame: Frame,
-  shape: Shape,
-  color: string,
-  paneHeight: number,
-): void {
+function paintShape(frame: Frame, shape: Shape, color: string): void {
   'worklet';
   const { canvas, studio, scene } = frame;
-  const { surface } = scene.theme.colors;
   const inView = (from: Point, to: Point): boolean =>
     Math.max(from.x, to.x) >= 0 &&
     Math.min(from.x, to.x) <= scene.layout.plot.width;
@@ -49,6 +43,13 @@ function paintShape(
       );
     }
   });
+}
+
+function paintLabels(frame: Frame, shape: Shape, color: string): void {
+  'worklet';
+  const { canvas, studio, scene } = frame;
+  const { surface } = scene.theme.colors;
+  const paneHeight = scene.layout.panes[0].height;
   shape.labels.forEach(({ text, box, framed }) => {
     if (framed || (box.y >= 0 && box.y + box.height <= paneHeight)) {
       paintPlate(
@@ -89,7 +90,7 @@ function paintHandle(frame: Frame, { x, y }: Point, color: string): void {
   );
 }
 
-/** Paints every drawing, the one being edited last, and gives their axis tags. */
+/** Paints every drawing, the one being edited last and labels over all lines, and gives their axis tags. */
 export function paintDrawings(frame: Frame, engine: StagedEngine): Tag[] {
   'worklet';
   const { markup, draft } = engine;
@@ -98,10 +99,14 @@ export function paintDrawings(frame: Frame, engine: StagedEngine): Tag[] {
     ? [...markup.sketches.filter(sketch => sketch.id !== draft.id), draft]
     : markup.sketches;
   const tags: Tag[] = [];
-  sketches.forEach(sketch => {
+  const painted = sketches.map(sketch => {
     const shape = shapeOf(engine, sketch);
     const color = frame.scene.theme.inks[sketch.ink];
-    paintShape(frame, shape, color, height);
+    paintShape(frame, shape, color);
+    return { sketch, shape, color };
+  });
+  painted.forEach(({ sketch, shape, color }) => {
+    paintLabels(frame, shape, color);
     if (sketch === draft || sketch.id === markup.selectedId) {
       shape.ends.forEach(end => paintHandle(frame, end, color));
     }

@@ -10,8 +10,6 @@ import { paintPlate, textWidth, write, writeWithin } from './text';
 
 const TAG_HEIGHT = 18;
 const TAG_CLEARANCE = (TAG_HEIGHT + LABEL_SIZE) / 2;
-/** Sub-panes are short, so they take fewer ticks for their height. */
-const SUB_PANE_DENSITY = 0.85;
 
 interface AxisLabel {
   y: number;
@@ -31,18 +29,12 @@ export function paneTicks(frame: Frame, pane: Pane): AxisLabel[] {
   const margin = LABEL_SIZE / 2 + 1;
   const top = pane.top + margin;
   const bottom = pane.top + pane.height - margin;
-  const isPricePane = pane.top === 0;
   const low = valueAt(scale, bottom);
   const high = valueAt(scale, top);
   const { values, step } =
     pane.bounds && guides.length > 1
       ? { values: guides, step: null }
-      : valueTicks(
-          low,
-          high,
-          (bottom - top) * (isPricePane ? 1 : SUB_PANE_DENSITY),
-          scale.log,
-        );
+      : valueTicks(low, high, bottom - top, scale.log);
   const ticks: AxisLabel[] = [];
   values.forEach(value => {
     const y = yOfValue(scale, value);

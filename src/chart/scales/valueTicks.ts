@@ -1,6 +1,6 @@
 const STEPS = [1, 2, 2.5, 5, 10];
 const COMFORTABLE_GAP = 36;
-const SMALLEST_GAP = 15;
+const SMALLEST_GAP = 19;
 /** Round steps are at most twice the step asked for, so asking for eight gives at least four. */
 const TICKS_ASKED_FOR = 8;
 

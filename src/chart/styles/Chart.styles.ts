@@ -16,14 +16,21 @@ export const chartStyles = ({
   StyleSheet.create({
     plot: { flex: 1, overflow: 'hidden', backgroundColor: colors.surface },
     withRail: { flex: 1, flexDirection: 'row' },
-    rail: { width: touchTarget, marginRight: space.xs },
+    rail: {
+      width: touchTarget + space.sm,
+      alignItems: 'center',
+      borderLeftWidth: StyleSheet.hairlineWidth,
+      borderColor: colors.border,
+    },
     readout: { height: READOUT_HEIGHT, alignSelf: 'stretch' },
     overview: { flex: 1, height: touchTarget },
     emptyTrack: {
       position: 'absolute',
-      inset: space.xs,
-      borderRadius: radius.sm,
-      backgroundColor: colors.grid,
+      top: '50%',
+      left: space.sm,
+      right: space.xs,
+      height: 1,
+      backgroundColor: colors.border,
     },
     touchArea: { position: 'absolute' },
     overlay: {

@@ -8,12 +8,12 @@ const READOUT_SHARE = 2;
 export const takenWidth = (
   { space, touchTarget }: Theme,
   hasReadout: boolean,
-): number => 2 * (touchTarget + 2 * space.sm) + (hasReadout ? space.sm : 0);
+): number => 2 * (touchTarget + 2 * space.sm) + (hasReadout ? space.md : 0);
 
 export const headerStyles = ({ colors, radius, space }: Theme) =>
   StyleSheet.create({
     title: { flexGrow: 1, marginHorizontal: space.sm },
-    readout: { flexGrow: READOUT_SHARE, flexShrink: 1, marginRight: space.sm },
+    readout: { flexGrow: READOUT_SHARE, flexShrink: 1, marginRight: space.md },
     quoteBeside: { alignItems: 'flex-end' },
     quoteUnder: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
     change: {
