@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useState } from 'react';
 import Animated from 'react-native-reanimated';
 import { AppText } from './AppText';
 import { fadeIn, toastStyles } from './styles/ToastBar.styles';
@@ -23,7 +23,9 @@ export function ToastBar() {
   const styles = useStyles(toastStyles);
   const toast = useContext(CurrentToast);
   const focused = useIsFocused();
-  if (!toast || !focused) {
+  // A screen skips a toast from before it opened, so that it does not shift as that ends.
+  const [earlier] = useState(toast);
+  if (!toast || toast === earlier || !focused) {
     return null;
   }
   const { key, message, action, dismiss } = toast;

@@ -146,6 +146,8 @@ test('a toast covers nothing on a small phone', async ({ phone, page }) => {
   await expectAbove(toast, page.getByTestId('ad-slot'));
 
   await watchRow(phone, 'AAPL').tap();
+  await expect(phone.button('Save')).toBeVisible();
+  expect(await toast.count()).toBe(0);
   await phone.rotate();
   await phone.button('Save').tap();
   await expect(toast).toHaveText('Chart saved');
