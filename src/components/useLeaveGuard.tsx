@@ -6,6 +6,13 @@ import {
 import { useRef, useState, type ReactNode } from 'react';
 import { ConfirmSheet } from './sheets/ConfirmSheet';
 
+const DISCARD = {
+  title: 'Discard changes?',
+  message: 'What you entered has not been saved.',
+  cancelLabel: 'Keep editing',
+  confirmLabel: 'Discard',
+};
+
 interface LeaveGuard {
   /** Render this anywhere in the screen. */
   prompt: ReactNode;
@@ -14,7 +21,10 @@ interface LeaveGuard {
 }
 
 /** Asks before a screen with unsaved input is left, whichever way it is left. */
-export function useLeaveGuard(unsaved: boolean): LeaveGuard {
+export function useLeaveGuard(
+  unsaved: boolean,
+  question = DISCARD,
+): LeaveGuard {
   const navigation = useNavigation();
   const [held, setHeld] = useState<NavigationAction | null>(null);
   const allowed = useRef(false);
@@ -36,10 +46,7 @@ export function useLeaveGuard(unsaved: boolean): LeaveGuard {
     <ConfirmSheet
       open={held !== null}
       onClose={() => setHeld(null)}
-      title="Discard changes?"
-      message="What you entered has not been saved."
-      cancelLabel="Keep editing"
-      confirmLabel="Discard"
+      {...question}
       destructive
       onConfirm={() => held && leave(() => navigation.dispatch(held))}
     />

@@ -11,6 +11,13 @@ import { BringAlongStep } from './components/BringAlongStep';
 import { CodeStep } from './components/CodeStep';
 import { addressResolver } from './helpers';
 
+const GIVE_UP = {
+  title: 'Stop signing in?',
+  message: 'Your data stays on this phone, and you can sign in later.',
+  cancelLabel: 'Keep going',
+  confirmLabel: 'Stop',
+};
+
 type Step =
   | { name: 'address' }
   | { name: 'bringAlong'; email: string; owner: string }
@@ -26,7 +33,10 @@ export function SignInScreen({ navigation }: RouteProps<'SignIn'>) {
     resolver: addressResolver,
     defaultValues: { email: returning?.email ?? '' },
   });
-  const { prompt, leave } = useLeaveGuard(addressForm.formState.isDirty);
+  const { prompt, leave } = useLeaveGuard(
+    addressForm.formState.isDirty,
+    GIVE_UP,
+  );
 
   function afterAddress(email: string) {
     const owner = selectOtherOwner(store.getState(), email);
