@@ -73,6 +73,8 @@ export function useRowDrag<T>(
     );
   }
 
+  const lastOffset = () => Math.max(0, live.contentHeight - live.listHeight);
+
   function scrollAtEdge({ top, height }: Drag, elapsedMs: number) {
     const pressure = edgePressure(top + live.travel, height, live.listHeight);
     // A row that was lifted near an end scrolls only once it is moved towards it.
@@ -84,7 +86,7 @@ export function useRowDrag<T>(
     live.offset = clamp(
       live.offset + scrollSpeed(pressure, live.heldMs) * elapsedMs,
       0,
-      Math.max(0, live.contentHeight - live.listHeight),
+      lastOffset(),
     );
     listRef.current?.scrollToOffset({ offset: live.offset, animated: false });
   }
@@ -154,6 +156,8 @@ export function useRowDrag<T>(
   const listProps: RowDrag<T>['listProps'] = {
     onLayout: event => {
       live.listHeight = event.nativeEvent.layout.height;
+      // A list at its end scrolls back as it grows, as when a toast ends in mid-drag.
+      live.offset = Math.min(live.offset, lastOffset());
     },
     onContentSizeChange: (_width, height) => {
       live.contentHeight = height;
