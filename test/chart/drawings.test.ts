@@ -4,7 +4,7 @@ import { yOfValue } from '../../src/chart/scales/valueScale';
 import { toCalendarDate, toDayNumber } from '../../src/contract/calendar';
 import { rollUp } from '../../src/contract/rollUp';
 import { toSeries } from '../../src/utils/series';
-import { place, setUpRigs, wavyBars, zoomTo } from './support';
+import { place, setUpRigs, studiesOf, wavyBars, zoomTo } from './support';
 
 const createRig = setUpRigs();
 const bars = wavyBars(1000, { last: '2024-06-28' });
@@ -70,6 +70,18 @@ describe('placing', () => {
       createRig().load(wavyBars(100, { low: 0.1, high: 100 })),
     );
     expect(rig.tap([100, 499]).last('placed').pins[0].price).toBeGreaterThan(0);
+  });
+
+  test('a sub-pane takes no drawing, and still pans', () => {
+    const studies = studiesOf(toSeries(bars, 'D'), 'rsi');
+    const rig = armed('horizontal', createRig().load(bars, { studies }));
+    const { right } = rig.view;
+    rig.tap([100, 480]).drag([100, 480], [265, 480]);
+    expect([rig.last('placed'), rig.last('selected')]).toEqual([
+      undefined,
+      undefined,
+    ]);
+    expect(rig.view.right).toBeCloseTo(right - 50);
   });
 
   test('a pinch or a cancelled touch places nothing', () => {

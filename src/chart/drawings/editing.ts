@@ -61,6 +61,9 @@ function movedPins(engine: StagedEngine, pins: Pin[], by: Point): Pin[] {
 export function beginEdit(engine: StagedEngine, point: Point): Edit | null {
   'worklet';
   const { armed, sketches, selectedId } = engine.markup;
+  if (point.y > engine.stage.panes[0].height) {
+    return null;
+  }
   if (armed) {
     const { ends } = TOOLS[armed.tool];
     const pin = pinAt(engine, point);
@@ -74,10 +77,7 @@ export function beginEdit(engine: StagedEngine, point: Point): Edit | null {
     };
   }
   const original = sketches.find(sketch => sketch.id === selectedId);
-  const part =
-    original && point.y <= engine.stage.panes[0].height
-      ? partAt(engine, original, point)
-      : null;
+  const part = original ? partAt(engine, original, point) : null;
   if (!original || part === null) {
     return null;
   }

@@ -150,6 +150,7 @@ export function ChartDesk({ symbol, look }: Props) {
         symbol={symbol}
         editor={editor}
         chart={chart}
+        series={series}
       />
       <DrawingTextSheet text={editor.typing} onFinish={editor.finishTyping} />
     </View>

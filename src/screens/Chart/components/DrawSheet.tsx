@@ -3,10 +3,12 @@ import { TOOLS, type Chart } from '../../../chart';
 import type { ChartDrawing } from '../../../chart/types';
 import { Divider, Notice, Row, Sheet, useStyles } from '../../../components';
 import { refusalToDraw } from '../../../store/workspace';
+import type { PriceSeries } from '../../../types';
 import { formatPrice, priceDecimals } from '../../../utils/format';
 import { formatDate } from '../../../utils/formatDate';
 import type { DrawingEditor } from '../hooks/useDrawingEditor';
 import { TOOL_IDS } from '../hooks/useDrawings';
+import { isInSight } from '../inSight';
 import { chartSheetStyles } from '../styles/sheets.styles';
 import { InkDot } from './InkPicker';
 import { SheetSection } from './SheetSection';
@@ -15,6 +17,7 @@ import type { ChartSheetProps } from './types';
 interface Props extends ChartSheetProps {
   editor: DrawingEditor;
   chart: Chart;
+  series: PriceSeries | null;
 }
 
 function whereabouts({ tool, points }: ChartDrawing, symbol: string): string {
@@ -27,7 +30,7 @@ function whereabouts({ tool, points }: ChartDrawing, symbol: string): string {
 }
 
 /** The tools, and a list that reaches drawings that are out of view or out of a screen reader's touch. */
-export function DrawSheet({ symbol, editor, chart, ...sheet }: Props) {
+export function DrawSheet({ symbol, editor, chart, series, ...sheet }: Props) {
   const styles = useStyles(chartSheetStyles);
   const { drawings, onSelect } = editor.chartOptions;
   const refusal = refusalToDraw(drawings);
@@ -37,15 +40,11 @@ export function DrawSheet({ symbol, editor, chart, ...sheet }: Props) {
     act();
   };
 
-  function reveal({ id, tool, points }: ChartDrawing) {
-    const { range } = chart;
-    const inView =
-      range &&
-      points.some(({ date }) => date >= range.first && date <= range.last);
-    if (!inView && tool !== 'horizontal') {
-      chart.showDate(points[0].date);
+  function reveal(drawing: ChartDrawing) {
+    if (series && chart.range && !isInSight(drawing, series, chart.range)) {
+      chart.showDate(drawing.points[0].date);
     }
-    onSelect(id);
+    onSelect(drawing.id);
   }
 
   return (
