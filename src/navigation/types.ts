@@ -36,8 +36,6 @@ export type RouteProps<Name extends keyof StackRoutes> = NativeStackScreenProps<
   Name
 >;
 
-export type { RouteProps as ScreenProps };
-
 declare global {
   namespace ReactNavigation {
     interface RootParamList extends StackRoutes {}

@@ -1,11 +1,11 @@
 import { shallowEqual } from 'react-redux';
 import { ThemeScope } from '../../components';
 import { useAppSelector } from '../../hooks/useStore';
-import type { ScreenProps } from '../../navigation/types';
+import type { RouteProps } from '../../navigation/types';
 import { selectChartLook } from '../../store/workspace';
 import { ChartDesk } from './components/ChartDesk';
 
-export function ChartScreen({ route }: ScreenProps<'Chart'>) {
+export function ChartScreen({ route }: RouteProps<'Chart'>) {
   const { symbol } = route.params;
   const look = useAppSelector(
     state => selectChartLook(state, symbol),

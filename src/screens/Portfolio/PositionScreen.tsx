@@ -11,7 +11,7 @@ import {
 import { useQuote } from '../../hooks/useQuote';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { byDateAndEntry } from '../../ledger';
-import type { ScreenProps } from '../../navigation/types';
+import type { RouteProps } from '../../navigation/types';
 import { refreshQuotes } from '../../store/market/refreshQuotes';
 import { holdingOf, selectLedger } from '../../store/portfolio';
 import type { Transaction } from '../../types';
@@ -21,7 +21,7 @@ import { LedgerRow } from './components/LedgerRow';
 import { RemovalSheets } from './components/RemovalSheets';
 import { portfolioStyles } from './styles/Portfolio.styles';
 
-export function PositionScreen({ navigation, route }: ScreenProps<'Position'>) {
+export function PositionScreen({ navigation, route }: RouteProps<'Position'>) {
   const { portfolioId, symbol } = route.params;
   const styles = useStyles(portfolioStyles);
   const dispatch = useAppDispatch();

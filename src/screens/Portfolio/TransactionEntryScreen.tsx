@@ -1,15 +1,14 @@
 import { useState } from 'react';
 import {
   ActionButton,
+  FormPage,
   IconButton,
   Notice,
-  Page,
-  ScrollBody,
   useStyles,
 } from '../../components';
 import { useQuote } from '../../hooks/useQuote';
 import { useAppSelector } from '../../hooks/useStore';
-import type { ScreenProps } from '../../navigation/types';
+import type { RouteProps } from '../../navigation/types';
 import { selectCurrentPortfolio } from '../../store/portfolio';
 import { selectRecord } from '../../store/records';
 import type { Transaction } from '../../types';
@@ -23,7 +22,7 @@ import { formStyles } from './styles/TransactionForm.styles';
 
 export function TransactionEntryScreen({
   route,
-}: ScreenProps<'TransactionEntry'>) {
+}: RouteProps<'TransactionEntry'>) {
   const { symbol, portfolioId = '', transactionId = '' } = route.params;
   const styles = useStyles(formStyles);
   const name = useQuote(symbol)?.name;
@@ -50,40 +49,45 @@ export function TransactionEntryScreen({
   const [doomed, setDoomed] = useState<Transaction | null>(null);
 
   return (
-    <Page
-      title={edited ? 'Edit transaction' : 'Add transaction'}
-      subtitle={name ? `${symbol} · ${name}` : symbol}
-      actions={
-        edited && (
-          <IconButton
-            icon="trash-can-outline"
-            label="Delete transaction"
-            color="onAppBar"
-            onPress={() => setDoomed(edited)}
-          />
-        )
-      }
-      footer={
-        <>
-          <Outcome form={form} context={context} />
-          <ActionButton
-            label="Save"
-            onPress={entry.submit}
-            style={styles.save}
-          />
-        </>
-      }
-    >
-      {refusal && (
-        <Notice testID="entry-refusal" icon="alert-outline" message={refusal} />
-      )}
-      <ScrollBody contentContainerStyle={styles.fields}>
+    <>
+      <FormPage
+        title={edited ? 'Edit transaction' : 'Add transaction'}
+        subtitle={name ? `${symbol} · ${name}` : symbol}
+        actions={
+          edited && (
+            <IconButton
+              icon="trash-can-outline"
+              label="Delete transaction"
+              color="onAppBar"
+              onPress={() => setDoomed(edited)}
+            />
+          )
+        }
+        footer={
+          <>
+            <Outcome form={form} context={context} />
+            <ActionButton
+              label="Save"
+              onPress={entry.submit}
+              style={styles.save}
+            />
+          </>
+        }
+        notice={
+          refusal && (
+            <Notice
+              testID="entry-refusal"
+              icon="alert-outline"
+              message={refusal}
+            />
+          )
+        }
+      >
         {!edited && !given && (
           <PortfolioField portfolio={chosen} onChange={setChosenId} />
         )}
         <EntryFields form={form} context={context} target={target} />
-      </ScrollBody>
-
+      </FormPage>
       <PenceSheet question={entry.question} onClose={entry.dropQuestion} />
       <RemovalSheets
         doomed={doomed}
@@ -91,6 +95,6 @@ export function TransactionEntryScreen({
         onRemoved={entry.leave}
       />
       {entry.leavePrompt}
-    </Page>
+    </>
   );
 }

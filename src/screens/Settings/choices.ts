@@ -5,7 +5,7 @@ import type { Settings } from '../../store/settings';
 import { THEME_LABELS, THEME_NAMES } from '../../theme';
 import type { CurrencyDisplay } from '../../types';
 import { formatMoney } from '../../utils/format';
-import { CHART_TYPE_ICONS, CHART_TYPE_LABELS } from '../Chart/labels';
+import { CHART_TYPE_ICONS, CHART_TYPE_LABELS } from '../shared/chartTypes';
 import { MARKET_LABELS } from '../shared/marketLabels';
 
 const EXAMPLE_AMOUNT = 1234.5;

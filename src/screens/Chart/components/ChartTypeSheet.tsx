@@ -12,7 +12,7 @@ import {
   type ChartLook,
   type Workspace,
 } from '../../../store/workspace';
-import { CHART_TYPE_ICONS, CHART_TYPE_LABELS } from '../labels';
+import { CHART_TYPE_ICONS, CHART_TYPE_LABELS } from '../../shared/chartTypes';
 import { chartSheetStyles } from '../styles/sheets.styles';
 import type { ChartSheetProps } from './types';
 

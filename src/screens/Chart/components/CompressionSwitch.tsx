@@ -1,8 +1,13 @@
 import { View } from 'react-native';
 import { AppText, Touchable, useStyles } from '../../../components';
 import { COMPRESSIONS, type Compression } from '../../../contract/calendar';
-import { COMPRESSION_LABELS } from '../labels';
 import { BAR_TEXT, dockStyles } from '../styles/Dock.styles';
+
+const LABELS: Record<Compression, string> = {
+  D: 'Daily',
+  W: 'Weekly',
+  M: 'Monthly',
+};
 
 interface Props {
   value: Compression;
@@ -20,7 +25,7 @@ export function CompressionSwitch({ value, onChange }: Props) {
         return (
           <Touchable
             key={compression}
-            aria-label={COMPRESSION_LABELS[compression]}
+            aria-label={LABELS[compression]}
             selected={chosen}
             onPress={() => onChange(compression)}
             style={styles.rounded}

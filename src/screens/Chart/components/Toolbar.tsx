@@ -4,7 +4,7 @@ import { AppText, IconButton, useStyles, useToast } from '../../../components';
 import type { Compression } from '../../../contract/calendar';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { saveWorkspaces, type ChartLook } from '../../../store/workspace';
-import { CHART_TYPE_ICONS } from '../labels';
+import { CHART_TYPE_ICONS } from '../../shared/chartTypes';
 import {
   BAR_TEXT,
   dockStyles,

@@ -6,7 +6,6 @@ const NARROWEST_FIELD = 150;
 
 export const formStyles = ({ space }: Theme) =>
   StyleSheet.create({
-    fields: { gap: space.md },
     hinted: { gap: space.xs },
     pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
     half: { flexGrow: 1, flexBasis: NARROWEST_FIELD },

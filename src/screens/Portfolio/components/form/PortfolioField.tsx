@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { PageCard, ChoiceSheet, Field, Row } from '../../../../components';
+import { AppText, ChoiceSheet, Field, PickerBox } from '../../../../components';
 import { useAppSelector } from '../../../../hooks/useStore';
 import {
   FIRST_PORTFOLIO_NAME,
@@ -19,26 +19,29 @@ export function PortfolioField({ portfolio, onChange }: Props) {
   const portfolios = useAppSelector(selectPortfolios);
   const [choosing, setChoosing] = useState(false);
   const name = portfolio?.name ?? FIRST_PORTFOLIO_NAME;
-  const several = portfolios.length > 1;
   return (
     <Field label="Portfolio">
-      <PageCard flush>
-        <Row
-          icon="briefcase-outline"
-          title={name}
+      {portfolios.length > 1 ? (
+        <PickerBox
+          icon="chevron-down"
           aria-label={`Portfolio: ${name}`}
-          chevron={several}
-          onPress={several ? () => setChoosing(true) : undefined}
-        />
-        <ChoiceSheet
-          open={choosing}
-          onClose={() => setChoosing(false)}
-          title="Add to portfolio"
-          choices={portfolios.map(portfolioChoice)}
-          value={portfolio?.id ?? ''}
-          onChoose={onChange}
-        />
-      </PageCard>
+          choosing={choosing}
+          invalid={false}
+          onPress={() => setChoosing(true)}
+        >
+          <AppText>{name}</AppText>
+        </PickerBox>
+      ) : (
+        <AppText>{name}</AppText>
+      )}
+      <ChoiceSheet
+        open={choosing}
+        onClose={() => setChoosing(false)}
+        title="Add to portfolio"
+        choices={portfolios.map(portfolioChoice)}
+        value={portfolio?.id ?? ''}
+        onChoose={onChange}
+      />
     </Field>
   );
 }

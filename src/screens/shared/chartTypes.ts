@@ -1,5 +1,4 @@
 import type { IconName } from '../../components';
-import type { Compression } from '../../contract/calendar';
 import type { ChartType } from '../../contract/records';
 
 export const CHART_TYPE_LABELS: Record<ChartType, string> = {
@@ -14,10 +13,4 @@ export const CHART_TYPE_ICONS: Record<ChartType, IconName> = {
   area: 'chart-areaspline-variant',
   candle: 'chart-waterfall',
   ohlc: 'tune-vertical',
-};
-
-export const COMPRESSION_LABELS: Record<Compression, string> = {
-  D: 'Daily',
-  W: 'Weekly',
-  M: 'Monthly',
 };
