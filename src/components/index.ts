@@ -1,4 +1,4 @@
-export { AppBar, AppBarTitle, AppWideNotice } from './AppBar';
+export { AppBar, AppWideNotice } from './AppBar';
 export { AppText } from './AppText';
 export { ActionButton } from './ActionButton';
 export { PageCard, Divider } from './PageCard';

@@ -13,7 +13,11 @@ export const slide = {
 
 export const toggleStyles = ({ colors, radius, space }: Theme) =>
   StyleSheet.create({
-    alone: { alignSelf: 'stretch', paddingHorizontal: space.md },
+    alone: {
+      alignSelf: 'stretch',
+      paddingLeft: space.sm,
+      paddingRight: space.md,
+    },
     track: {
       width: THUMB + TRAVEL + 2 * INSET,
       padding: INSET - EDGE,

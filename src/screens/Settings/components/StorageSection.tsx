@@ -21,7 +21,7 @@ import { formatBytes } from '../../../utils/formatBytes';
 import { describeKept } from '../../shared/describeKept';
 
 const CLEARS =
-  'This removes saved charts, quotes and news. Your lists, portfolios, drawings and alerts stay.';
+  'This removes downloaded price history, quotes and news. Your lists, portfolios, drawings and alerts stay.';
 
 const size = (bytes?: number) =>
   bytes === undefined ? NO_VALUE : formatBytes(bytes);

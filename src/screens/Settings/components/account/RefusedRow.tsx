@@ -1,3 +1,4 @@
+import upperFirst from 'lodash/upperFirst';
 import { useState } from 'react';
 import { ActionButton, Divider, Row, Sheet } from '../../../../components';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
@@ -47,7 +48,7 @@ export function RefusedRow() {
           <Row
             key={record.id}
             title={describeRecord(record)}
-            detail={record.refusal}
+            detail={upperFirst(record.refusal)}
           />
         ))}
         {unlisted > 0 && (
