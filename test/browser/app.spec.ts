@@ -121,13 +121,26 @@ test('an open sheet stays on screen when the phone turns', async ({
   await expect(lastRow).toBeInViewport({ ratio: 0.9 });
 });
 
-test('a toast covers nothing on a small phone', async ({ phone, page }) => {
+test('a toast covers nothing on a small phone, and nothing logs a warning', async ({
+  phone,
+  page,
+}) => {
   const toast = page.getByTestId('toast');
   const expectAbove = (upper: Locator, lower: Locator) =>
     expect(async () => {
       const { y, height } = await upper.boundingBox();
       expect(y + height).toBeLessThanOrEqual((await lower.boundingBox()).y);
     }).toPass({ timeout: 2000 });
+  const warnings: string[] = [];
+  // Chromium's own warnings vary by machine, and come from no script.
+  page.on('console', message => {
+    if (
+      message.type() === 'warning' &&
+      message.location().url.endsWith('.js')
+    ) {
+      warnings.push(message.text());
+    }
+  });
   const name = 'W'.repeat(40);
   await page.setViewportSize({ width: 320, height: 568 });
   await phone.open('/details/KO');
@@ -153,4 +166,5 @@ test('a toast covers nothing on a small phone', async ({ phone, page }) => {
   await expect(toast).toHaveText('Chart saved');
   await expectAbove(toast, page.getByTestId('chart-plot'));
   await expect(toast).toHaveCount(0);
+  expect(warnings).toEqual([]);
 });
