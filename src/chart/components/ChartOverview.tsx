@@ -17,7 +17,7 @@ const SCRUB: FingerWorklets = {
 
 /** All loaded history, with a window to drag. Screen readers page through the plot instead. */
 export function ChartOverview({ chart }: { chart: Chart }) {
-  const { link, scene } = chart.parts;
+  const { link } = chart.parts;
   const styles = useStyles(chartStyles);
   const gesture = useFingers(link, SCRUB);
   return (
@@ -29,7 +29,6 @@ export function ChartOverview({ chart }: { chart: Chart }) {
         style={styles.overview}
         onLayout={onSize(size => link.run(placeOverview, size))}
       >
-        {!scene && <View style={styles.emptyTrack} />}
         <PictureCanvas picture={link.pictures.overview} />
       </View>
     </GestureDetector>

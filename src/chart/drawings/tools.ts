@@ -34,6 +34,7 @@ export interface Tool {
 
 const RETRACEMENTS = [0, 23.6, 38.2, 50, 61.8, 78.6, 100];
 const LABEL_LIFT = 7;
+const HANDLE_CLEARANCE = 13;
 /** From a text's anchor to its middle. It goes under the anchor where there is less headroom. */
 const TEXT = { lift: 18, headroom: 28 };
 /** Both ends can share a bar once days are compressed. The shape still needs a body. */
@@ -43,6 +44,29 @@ function sides(a: Point, b: Point): { left: number; right: number } {
   'worklet';
   const half = Math.max(MIN_WIDTH, Math.abs(a.x - b.x)) / 2;
   return { left: (a.x + b.x) / 2 - half, right: (a.x + b.x) / 2 + half };
+}
+
+/** Left of the levels, where they hide none of the move. At the plot's edge they step off their lines and clear of the handles. */
+function levelLabels(
+  levels: { from: Point; text: string }[],
+  sheet: Sheet,
+): Figure['labels'] {
+  'worklet';
+  const heights = levels.map(level => level.from.y);
+  const beside = levels[0].from.x - LABEL_LIFT;
+  const x = Math.max(beside, sheet.widthOf(levels[1].text));
+  const offLine = (y: number): number => {
+    if (y === Math.max(...heights)) {
+      return y + HANDLE_CLEARANCE;
+    }
+    return y - (y === Math.min(...heights) ? HANDLE_CLEARANCE : LABEL_LIFT);
+  };
+  return levels.map(({ from: { y }, text }) => ({
+    x,
+    y: x > beside ? offLine(y) : y,
+    text,
+    align: 1,
+  }));
 }
 
 export const TOOLS = {
@@ -88,22 +112,10 @@ export const TOOLS = {
         };
       });
       const inView = right > 0 && left < sheet.width;
-      // Beside the levels, labels hide none of the move that they measure.
-      const beside = left - LABEL_LIFT >= sheet.widthOf(levels[1].text);
-      const labels = levels.map(({ from: { y }, text }) =>
-        beside
-          ? { x: left - LABEL_LIFT, y, text, align: 1 }
-          : {
-              x: Math.max(0, left + LABEL_LIFT),
-              y: y - LABEL_LIFT,
-              text,
-              align: 0,
-            },
-      );
       return {
         lines: [...levels, { from, to, brush: 'dashed' }],
         shades: [{ from: levels[2].from, to: levels[4].to }],
-        labels: inView ? labels : [],
+        labels: inView ? levelLabels(levels, sheet) : [],
       };
     },
   },

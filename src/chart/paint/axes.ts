@@ -9,7 +9,8 @@ import type { Frame } from './frame';
 import { paintPlate, textWidth, write, writeWithin } from './text';
 
 const TAG_HEIGHT = 18;
-const TAG_CLEARANCE = (TAG_HEIGHT + LABEL_SIZE) / 2;
+const TAG_MARGIN = 2;
+const TAG_CLEARANCE = (TAG_HEIGHT + LABEL_SIZE) / 2 + TAG_MARGIN;
 
 interface AxisLabel {
   y: number;
@@ -123,7 +124,10 @@ export function paintDateAxis(
     write(canvas, studio, tag.text, plate.x + AXIS_PADDING, y, colors.surface);
   }
   const isClear = (x: number, width: number): boolean =>
-    x >= 0 && (x + width < plate.x || x > plate.x + plate.width);
+    x >= 0 &&
+    (!tag ||
+      x + width + TAG_MARGIN < plate.x ||
+      x - TAG_MARGIN > plate.x + plate.width);
   const labels = ticks
     .map(tick => {
       const width = textWidth(studio, tick.text);

@@ -6,7 +6,7 @@ import { blend, tint } from './colors';
 
 const PRICE_LINE_WIDTH = 1.65;
 const STUDY_LINE_WIDTH = 1;
-const VOLUME_OPACITY = 0.24;
+const VOLUME_OPACITY = { light: 0.24, dark: 0.24, highContrast: 0.45 };
 const COLUMN_OPACITY = 0.7;
 const BAND_OPACITY = 0.08;
 const CLOUD_OPACITY = 0.16;
@@ -116,7 +116,7 @@ export function volumeLayers(series: PriceSeries, theme: Theme): Layer[] {
       undefined,
       'column',
       side,
-      blend(color, theme.colors.surface, VOLUME_OPACITY),
+      blend(color, theme.colors.surface, VOLUME_OPACITY[theme.name]),
     ),
   ]);
 }

@@ -88,10 +88,14 @@ export function paintOverview(
   const year = String(Math.floor(monthOf(firstDay) / 12));
   const width = textWidth(studio, year) + 2 * INSET;
   if (window.x >= width) {
+    // The year goes in the corner that the line does not start from.
+    const { close } = scene.series;
+    const fell = close[0] > close[close.length - 1];
+    const y = fell ? size.height - INSET - LINE_HEIGHT : INSET;
     paintPlate(
       canvas,
       studio,
-      { x: 0, y: INSET, width, height: LINE_HEIGHT },
+      { x: 0, y, width, height: LINE_HEIGHT },
       tint(colors.surface, OPACITY.plate),
     );
     write(
@@ -99,7 +103,7 @@ export function paintOverview(
       studio,
       year,
       INSET,
-      INSET + LINE_HEIGHT / 2,
+      y + LINE_HEIGHT / 2,
       colors.secondaryText,
     );
   }

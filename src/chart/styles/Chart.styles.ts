@@ -7,6 +7,7 @@ const BUTTONS = 3;
 
 export const chartStyles = ({
   colors,
+  dark,
   disabledOpacity,
   radius,
   shadow,
@@ -24,14 +25,6 @@ export const chartStyles = ({
     },
     readout: { height: READOUT_HEIGHT, alignSelf: 'stretch' },
     overview: { flex: 1, height: touchTarget },
-    emptyTrack: {
-      position: 'absolute',
-      top: '50%',
-      left: space.sm,
-      right: space.xs,
-      height: 1,
-      backgroundColor: colors.border,
-    },
     touchArea: { position: 'absolute' },
     overlay: {
       position: 'absolute',
@@ -78,7 +71,7 @@ export const chartStyles = ({
       justifyContent: 'center',
       borderRadius: radius.round,
       borderWidth: 1,
-      borderColor: colors.border,
+      borderColor: dark ? colors.outline : colors.border,
       backgroundColor: colors.surface,
       boxShadow: shadow,
     },

@@ -1,7 +1,8 @@
 import clamp from 'lodash/clamp';
+import sumBy from 'lodash/sumBy';
 
 /** Average widths of the header's characters, as shares of their size. */
-const CAPITAL = 0.66;
+const CAPITAL = { usual: 0.66, wide: 0.95 };
 const DIGIT = 0.56;
 const SYMBOL_SIZE = { least: 12, most: 18 };
 const PRICE_SIZE = { beside: 16, under: 14 };
@@ -34,7 +35,9 @@ export function fitHeader(
     ? READOUT.fixed + price.length * READOUT.perCharacter
     : 0;
   const left = (room - readoutWidth) / fontScale;
-  const letters = symbol.length * CAPITAL;
+  const letters = sumBy([...symbol], letter =>
+    'MW'.includes(letter) ? CAPITAL.wide : CAPITAL.usual,
+  );
   const digits = price.length * DIGIT;
   const beside = price ? Math.max(digits * PRICE_SIZE.beside, CHANGE_WIDTH) : 0;
   const stacked = beside > 0 && letters * SYMBOL_SIZE.most + beside > left;
@@ -44,6 +47,9 @@ export function fitHeader(
     SYMBOL_SIZE.least,
     SYMBOL_SIZE.most,
   );
-  const titleWidth = Math.max(letters * symbolSize, under) * fontScale;
+  const titleWidth = Math.min(
+    room,
+    Math.max(letters * symbolSize, under) * fontScale,
+  );
   return { stacked, symbolSize, titleWidth, readoutWidth };
 }

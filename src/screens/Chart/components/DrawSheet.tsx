@@ -54,15 +54,15 @@ export function DrawSheet({ symbol, editor, chart, series, ...sheet }: Props) {
           <Notice inset message={refusal} />
         </View>
       )}
-      {TOOL_IDS.map(tool => (
-        <Row
-          key={tool}
-          icon={TOOLS[tool].icon}
-          title={TOOLS[tool].name}
-          disabled={refusal !== null}
-          onPress={closeAnd(() => editor.arm(tool))}
-        />
-      ))}
+      {!refusal &&
+        TOOL_IDS.map(tool => (
+          <Row
+            key={tool}
+            icon={TOOLS[tool].icon}
+            title={TOOLS[tool].name}
+            onPress={closeAnd(() => editor.arm(tool))}
+          />
+        ))}
       {sheet.open && drawings.length > 0 && (
         <>
           <Divider />

@@ -21,7 +21,11 @@ export const chartSheetStyles = ({ colors, radius, space }: Theme) =>
     grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
     cell: { flexGrow: 1, flexBasis: NARROWEST_FIELD },
     inks: { flexDirection: 'row', flexWrap: 'wrap' },
-    inkLine: { flexDirection: 'row' },
+    inkLine: {
+      flexDirection: 'row',
+      flexGrow: 1,
+      justifyContent: 'space-around',
+    },
     round: { borderRadius: radius.round },
     centred: { alignItems: 'center' },
     swatch: {
