@@ -1,4 +1,5 @@
-import { Text, type TextProps } from 'react-native';
+import type { TextProps } from 'react-native';
+import { Text } from 'react-native-paper';
 import type { Theme, ThemeColors } from '../theme';
 import { textStyles } from './styles/AppText.styles';
 import { useTheme } from './ThemeScope';
@@ -18,6 +19,7 @@ export function AppText({
   color = 'text',
   align,
   style,
+  children,
   ...rest
 }: AppTextProps) {
   const { colors, font } = useTheme();
@@ -31,6 +33,8 @@ export function AppText({
         weight && { fontFamily: font[weight] },
         style,
       ]}
-    />
+    >
+      {children}
+    </Text>
   );
 }

@@ -13,8 +13,3 @@ export function PageCard({ flush, style, ...rest }: Props) {
     <View {...rest} style={[styles.card, !flush && styles.padded, style]} />
   );
 }
-
-/** The line between a card's rows. */
-export function Divider() {
-  return <View style={useStyles(cardStyles).divider} />;
-}

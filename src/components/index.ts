@@ -1,7 +1,8 @@
+export { Divider } from 'react-native-paper';
 export { AppBar, AppWideNotice } from './AppBar';
 export { AppText } from './AppText';
 export { ActionButton } from './ActionButton';
-export { PageCard, Divider } from './PageCard';
+export { PageCard } from './PageCard';
 export { ChangeFigure } from './ChangeFigure';
 export { DateField } from './fields/DateField';
 export { Field } from './fields/Field';

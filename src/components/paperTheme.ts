@@ -14,6 +14,7 @@ export const paperThemeOf = memoize(({ dark, colors }: Theme): MD3Theme => {
       onBackground: colors.text,
       surface: colors.surface,
       onSurface: colors.text,
+      outlineVariant: colors.border,
     },
   };
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Divider } from '../PageCard';
+import { Divider } from 'react-native-paper';
 import { Icon, type IconName } from '../Icon';
 import { Row } from '../Row';
 import { MenuRows, type MenuAction } from './MenuSheet';

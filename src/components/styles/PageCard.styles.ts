@@ -18,9 +18,5 @@ export const cardStyles = ({
       overflow: 'hidden',
     },
     padded: { padding: space.md },
-    divider: {
-      height: StyleSheet.hairlineWidth,
-      backgroundColor: colors.border,
-    },
     sectionLabel: { marginTop: space.sm },
   });
