@@ -158,6 +158,68 @@ describe('days that the source no longer serves', () => {
   });
 });
 
+describe.each(['W', 'M'])('a %s bar that the source has cut', compression => {
+  /** The source's history now starts on Thursday 22 September 2022. */
+  async function afterTrim(held = compression) {
+    const { market, phone } = setUp({ ACME: 6000 });
+    await visit(launch(phone), Infinity, held);
+    const whole = market.bars('ACME', compression);
+    const days = market.bars('ACME').filter(bar => bar.date >= '2022-09-22');
+    market.publish('ACME', days);
+    market.takeRequests();
+    return { market, phone, whole };
+  }
+
+  test('stays whole, and a refresh still costs one request', async () => {
+    const { market, phone, whole } = await afterTrim();
+    const chart = await openChart(launch(phone), compression);
+    await chart.scrollTo(Infinity);
+    await wait(2 * MINUTE);
+    expect(market.takeRequests()).toHaveLength(3);
+    expectBars(chart.state().series, whole);
+  });
+
+  test('stays on show, with those before it, once newer days are held', async () => {
+    const { phone, whole } = await afterTrim();
+    await visit(launch(phone), Infinity, 'D');
+    expectBars(await heldOffline(phone, compression), whole);
+  });
+
+  test('gives way to the whole one that older days make', async () => {
+    const { phone, whole } = await afterTrim('D');
+    const { series } = await visit(launch(phone), Infinity, compression);
+    expectBars(series, whole);
+  });
+
+  test('lets the other compression load after a correction', async () => {
+    const { market, phone } = await afterTrim();
+    market.raise('ACME', -100);
+    const other = compression === 'W' ? 'M' : 'W';
+    const { series } = await visit(launch(phone), Infinity, other);
+    expectBars(series, market.bars('ACME', other));
+  });
+});
+
+test.each(['W', 'M'])(
+  'paging at %s ends at the oldest held day, when the source starts after it',
+  async compression => {
+    const { market, phone } = setUp();
+    const held = barsOf((await visit(launch(phone), 1000)).series);
+    const whole = market
+      .bars('ACME', compression)
+      .filter(bar => bar.date >= held[0].date);
+    market.publish(
+      'ACME',
+      held.filter(bar => bar.date >= '2022-08-01'),
+    );
+    market.inTransit = () =>
+      market.requests.length > 20 && Promise.reject(new Error('Endless'));
+    const { series, edge } = await visit(launch(phone), Infinity, compression);
+    expect(edge).toBe('start');
+    expectBars(series, whole);
+  },
+);
+
 test('checks of many long histories are spread over minutes', async () => {
   const symbols = named(20);
   const { market, phone } = setUp(

@@ -7,7 +7,7 @@ import {
   lastDay,
   sliceSeries,
 } from '../../utils/series';
-import { continues, finishedBars, sameBars } from './compare';
+import { finishedBars, repeats, sameBars } from './compare';
 import {
   confirm,
   download,
@@ -81,8 +81,7 @@ export async function withNewest(work: Work, run: Run): Promise<Run> {
   const lastFinished = lastDay(finishedBars(await readTail(work, run)));
   const fresh = await download(work.fetchPage, run.compression, lastFinished);
   const { series } = fresh;
-  const overlap = finishedBars(await readTail(work, run, series.day[0]));
-  if (!continues(overlap, series)) {
+  if (!repeats(series, await readTail(work, run, series.day[0]))) {
     throw new Restated();
   }
   if (series.day[0] < runStart(run)) {

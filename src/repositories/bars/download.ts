@@ -1,7 +1,7 @@
 import type { Compression, DayNumber } from '../../contract/calendar';
 import type { PriceSeries } from '../../types';
 import { joinSeries, lastDay, sliceSeries } from '../../utils/series';
-import { continues, finishedBars } from './compare';
+import { continues, repeats } from './compare';
 import { nextPeriod } from './periods';
 
 /** One symbol's pages. An empty page is null. */
@@ -69,7 +69,7 @@ export async function confirm(
   held: PriceSeries,
 ): Promise<void> {
   const page = await fetchPage(held.compression, lastDay(held));
-  if (!page || !continues(finishedBars(held), page)) {
+  if (!page || !repeats(page, held)) {
     throw new Restated();
   }
 }

@@ -1,7 +1,7 @@
 import type { Compression } from '../../contract/calendar';
 import type { PriceSeries } from '../../types';
 import { countBefore, joinSeries, sliceSeries } from '../../utils/series';
-import { continues, finishedBars } from './compare';
+import { repeats, uncut } from './compare';
 import type { HeldBars } from './HeldBars';
 import { MOST_DAYS_IN, rollUpDays } from './periods';
 import {
@@ -58,11 +58,12 @@ async function buildFromDays(
 function splice(older: View, newer: View): View | null {
   const left = joinSeries(...older.parts);
   const right = joinSeries(...newer.parts);
-  const count = countBefore(left, right.day[0]);
-  if (count === 0 || !continues(finishedBars(left), right)) {
+  if (left.day[0] >= right.day[0] || !repeats(right, left)) {
     return null;
   }
-  const parts = [joinSeries(sliceSeries(left, 0, count), right)];
+  const tail = uncut(right, left);
+  const head = sliceSeries(left, 0, countBefore(left, tail.day[0]));
+  const parts = [joinSeries(head, tail)];
   return { ...newer, parts, atStart: older.atStart };
 }
 
@@ -90,6 +91,22 @@ async function readWithDays(
   return (built && splice(own, built)) ?? (await build(span)) ?? own;
 }
 
+/** Whether nothing older can be shown. Either run may hold bars that the source had dropped when it gave the other. */
+function reachesStart(
+  shown: PriceSeries,
+  run: Run,
+  days: Run,
+  span: Span,
+): boolean {
+  const first = shown.day[0];
+  if (first > runStart(run)) {
+    return false;
+  }
+  return first <= runStart(days)
+    ? run.atStart || days.atStart
+    : run.atStart && !covers(shown, span);
+}
+
 /** As much of the span as the cache has, without the network. */
 export function readView(
   held: HeldBars,
@@ -104,7 +121,6 @@ export function readView(
       return buildFromDays(held, days, compression, span);
     }
     const view = await readWithDays(held, run, days, span);
-    const hasFirstDay = days.atStart && view.parts[0].day[0] <= runStart(days);
-    return { ...view, atStart: view.atStart || hasFirstDay };
+    return { ...view, atStart: reachesStart(view.parts[0], run, days, span) };
   });
 }
