@@ -38,5 +38,7 @@ export type Transaction = Live<'transaction'>;
 export type Drawing = Live<'drawing'>;
 export type PriceAlert = Live<'alert'>;
 
-export type CurrencyDisplay = 'symbol' | 'code';
+export type CurrencyDisplay = NonNullable<
+  RecordData<'settings'>['currencyDisplay']
+>;
 export type Unsubscribe = () => void;

@@ -1,5 +1,4 @@
 import chunk from 'lodash/chunk';
-import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 import {
   listingSchema,
@@ -9,6 +8,7 @@ import {
   type NewsItem,
   type Quote,
 } from '../../src/contract/market';
+import { newestHeadlines } from '../../src/contract/news';
 import { createBarCache, type ReadBars } from './barCache';
 import { cacheCalls } from './cacheCalls';
 import { SOURCE_BATCH, type MarketSource } from './MarketSource';
@@ -19,7 +19,6 @@ import { validRows } from './validRows';
 const SEARCH_FRESH_MS = 5 * 60_000;
 const NEWS_FRESH_MS = 60_000;
 const MAX_LISTINGS = 50;
-const MAX_NEWS_ITEMS = 100;
 
 /** A source's data, checked, cleaned and cached. */
 export interface Relay {
@@ -50,11 +49,7 @@ export function createRelay(
   async function news(symbols: string[]): Promise<NewsItem[]> {
     const batches = symbols.length > 0 ? chunk(symbols, SOURCE_BATCH) : [[]];
     const replies = await Promise.all(batches.map(batch => source.news(batch)));
-    const items = uniqBy(validRows(newsItemSchema, replies.flat()), 'id');
-    return sortBy(items, item => -Date.parse(item.publishedAt)).slice(
-      0,
-      MAX_NEWS_ITEMS,
-    );
+    return newestHeadlines(validRows(newsItemSchema, replies.flat()));
   }
 
   return {

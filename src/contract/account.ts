@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { instantSchema, recordIdSchema } from './records';
+import { instantSchema } from './calendar';
+import { recordIdSchema } from './records';
 
 export const CODE_LENGTH = 6;
 export const CODE_LIFETIME_MINUTES = 10;

@@ -10,6 +10,7 @@ export const COMPRESSIONS = ['D', 'W', 'M'] as const;
 export type Compression = (typeof COMPRESSIONS)[number];
 
 export const calendarDateSchema = z.iso.date('must be a date like 2024-05-01');
+export const instantSchema = z.iso.datetime({ offset: true });
 export const compressionSchema = z.enum(COMPRESSIONS, 'must be D, W or M');
 
 export const DAY_MS = 86_400_000;

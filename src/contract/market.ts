@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { calendarDateSchema, DAY_MS, type CalendarDate } from './calendar';
+import {
+  calendarDateSchema,
+  DAY_MS,
+  instantSchema,
+  type CalendarDate,
+} from './calendar';
 
 export const BARS_PER_PAGE = 1000;
 export const SYMBOLS_PER_REQUEST = 500;
@@ -39,7 +44,6 @@ export const listingSchema = z.object({
 export type Listing = z.infer<typeof listingSchema>;
 
 const figure = z.number().nullish();
-const instant = z.iso.datetime({ offset: true });
 
 export const quoteSchema = listingSchema.extend({
   currency: currencySchema,
@@ -50,7 +54,7 @@ export const quoteSchema = listingSchema.extend({
   low52: figure,
   volume: figure,
   marketCap: figure,
-  quotedAt: instant,
+  quotedAt: instantSchema,
   open: figure,
   dayHigh: figure,
   dayLow: figure,
@@ -83,6 +87,6 @@ export const newsItemSchema = z.object({
   source: z.string(),
   summary: z.string(),
   url: z.string(),
-  publishedAt: instant,
+  publishedAt: instantSchema,
 });
 export type NewsItem = z.infer<typeof newsItemSchema>;

@@ -1,5 +1,9 @@
 import { z } from 'zod';
-import { calendarDateSchema, compressionSchema } from './calendar';
+import {
+  calendarDateSchema,
+  compressionSchema,
+  instantSchema,
+} from './calendar';
 import { currencySchema, marketSchema, symbolSchema } from './market';
 
 const MAX_NAME_LENGTH = 40;
@@ -29,7 +33,6 @@ export const noteSchema = z
   .string()
   .max(MAX_NOTE_LENGTH, `Use at most ${MAX_NOTE_LENGTH} characters`);
 
-export const instantSchema = z.iso.datetime({ offset: true });
 export const recordIdSchema = z.string().min(1).max(200);
 
 const chartType = z.enum(CHART_TYPES);

@@ -1,12 +1,10 @@
-import sortBy from 'lodash/sortBy';
-import uniqBy from 'lodash/uniqBy';
 import type { NewsItem } from '../contract/market';
+import { newestHeadlines } from '../contract/news';
 import type { MarketApi } from '../services/marketApi';
 import type { Clock } from '../services/types';
 import type { CacheFiles } from './cache/CacheFiles';
 import { ReplyCache, type Fetched } from './cache/ReplyCache';
 
-const MAX_HEADLINES = 100;
 const SINGLE_SYMBOL_FEEDS = 20;
 const MARKET_FEED = 'market';
 /** Every set of symbols shares one entry, so that editing a list does not lose its news. */
@@ -46,12 +44,8 @@ export class NewsRepository {
       this.cache.open(),
       this.api.news(symbols),
     ]);
-    const newestFirst = sortBy(
-      uniqBy(items, 'id'),
-      item => -Date.parse(item.publishedAt),
-    );
     const headlines = {
-      value: newestFirst.slice(0, MAX_HEADLINES),
+      value: newestHeadlines(items),
       fetchedAt: this.clock.now(),
     };
     feeds.set(feedOf(symbols), headlines);

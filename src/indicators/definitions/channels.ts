@@ -11,6 +11,11 @@ import { sma } from '../kernels/windows';
 import { barCount, multiplierOf, periodOf } from '../params';
 import { BANDS } from './looks';
 
+export const BOLLINGER_PARAMS = {
+  period: periodOf(20, 2),
+  multiplier: multiplierOf(2),
+};
+
 export const channels = [
   defineIndicator({
     id: 'bollinger',
@@ -18,7 +23,7 @@ export const channels = [
     short: 'BB',
     summary: 'Bands that widen as closes scatter',
     pane: 'overlay',
-    params: { period: periodOf(20, 2), multiplier: multiplierOf(2) },
+    params: BOLLINGER_PARAMS,
     compute: bollingerBands,
     warmUp: ({ period }) => period,
     ...BANDS,

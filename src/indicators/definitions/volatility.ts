@@ -7,12 +7,8 @@ import {
 } from '../kernels/ranges';
 import { wilderWarmUp } from '../kernels/smoothing';
 import { deviation } from '../kernels/windows';
-import { barCount, multiplierOf, periodOf } from '../params';
-
-const BOLLINGER_PARAMS = {
-  period: periodOf(20, 2),
-  multiplier: multiplierOf(2),
-};
+import { barCount, periodOf } from '../params';
+import { BOLLINGER_PARAMS } from './channels';
 
 export const volatility = [
   defineIndicator({
