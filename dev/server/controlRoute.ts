@@ -1,6 +1,6 @@
 import { json, Router } from 'express';
 import type { ZodType } from 'zod';
-import { parseInput } from '../../server/ApiError';
+import { parseInput } from '../../server/parseInput';
 
 /** `POST /dev/<name>`, which checks its JSON and answers once `act` is done. */
 export function controlRoute<T>(

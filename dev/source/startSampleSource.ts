@@ -1,7 +1,7 @@
 import express, { Router } from 'express';
 import { pino } from 'pino';
 import { z } from 'zod';
-import { parseInput } from '../../server/ApiError';
+import { parseInput } from '../../server/parseInput';
 import { answerError } from '../../server/http/answerError';
 import { listen, type Listening } from '../../server/http/listen';
 import { logRequests } from '../../server/http/logRequests';

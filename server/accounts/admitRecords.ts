@@ -13,7 +13,8 @@ import {
   recordDataSchemas,
   recordIdSchema,
 } from '../../src/contract/records';
-import { ApiError, describeFault } from '../ApiError';
+import { ApiError } from '../ApiError';
+import { describeFault } from '../faults';
 import type { RecordRow } from './AccountStore';
 
 const MAX_NESTING = 32;

@@ -3,7 +3,8 @@ import {
   type Session,
   type SyncReply,
 } from '../../src/contract/account';
-import { ApiError, parseInput } from '../ApiError';
+import { ApiError } from '../ApiError';
+import { parseInput } from '../parseInput';
 import type { Mailer } from '../mail/Mailer';
 import type { AccountStore } from './AccountStore';
 import { admitRecords } from './admitRecords';

@@ -1,5 +1,6 @@
 import { CODE_LIFETIME_MINUTES } from '../../src/contract/account';
-import { ApiError, reasonOf } from '../ApiError';
+import { ApiError } from '../ApiError';
+import { reasonOf } from '../faults';
 import type { Mailer } from '../mail/Mailer';
 import type { CodeRepository, SignInState } from './AccountStore';
 import { hashOf, newCode } from './secrets';

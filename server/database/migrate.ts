@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import noop from 'lodash/noop';
-import { reasonOf } from '../ApiError';
+import { reasonOf } from '../faults';
 import { connectionTo } from './connectionTo';
 
 /** Brings the schema up to date. Servers that start together take turns. */

@@ -8,7 +8,8 @@ import {
   type QueryResultRow,
 } from 'pg';
 import type { Logger } from 'pino';
-import { ApiError, reasonOf } from '../ApiError';
+import { ApiError } from '../ApiError';
+import { reasonOf } from '../faults';
 import { connectionTo } from './connectionTo';
 
 const DEFAULT_TIMEOUT_MS = 10_000;

@@ -1,6 +1,7 @@
 import chunk from 'lodash/chunk';
 import clamp from 'lodash/clamp';
-import { ApiError, reasonOf } from '../ApiError';
+import { ApiError } from '../ApiError';
+import { reasonOf } from '../faults';
 import {
   sourceFailed,
   sourceRateLimited,

@@ -8,7 +8,7 @@ import {
   symbolSchema,
   type Quote,
 } from '../../src/contract/market';
-import { describeFault } from '../ApiError';
+import { describeFault } from '../faults';
 import { SOURCE_BATCH, sourceFailed, type MarketSource } from './MarketSource';
 import { isPence, quoteInPounds } from './pence';
 import { validRows } from './validRows';

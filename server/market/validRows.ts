@@ -1,5 +1,5 @@
 import type { ZodType } from 'zod';
-import { describeFault } from '../ApiError';
+import { describeFault } from '../faults';
 import { sourceFailed } from './MarketSource';
 
 /** Drops the odd malformed row. A reply of nothing else is a broken source, not an empty result. */

@@ -4,7 +4,7 @@ import {
   signInRequestSchema,
 } from '../../src/contract/account';
 import type { Accounts } from '../accounts/createAccounts';
-import { parseInput } from '../ApiError';
+import { parseInput } from '../parseInput';
 import { limitRate } from '../http/limitRate';
 
 const MAX_SIGN_IN_BYTES = 4096;

@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { parseInput } from '../ApiError';
+import { parseInput } from '../parseInput';
 import type { Relay } from '../market/createRelay';
 import {
   barsQuery,

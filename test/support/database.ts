@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { Client } from 'pg';
-import { reasonOf } from '../../server/ApiError';
+import { reasonOf } from '../../server/faults';
 import { connectionTo } from '../../server/database/connectionTo';
 
 const SERVER_URL =

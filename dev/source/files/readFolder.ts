@@ -1,7 +1,7 @@
 import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { join, parse } from 'node:path';
 import { z } from 'zod';
-import { describeFault, reasonOf } from '../../../server/ApiError';
+import { describeFault, reasonOf } from '../../../server/faults';
 import {
   isCurrencyPair,
   listingSchema,

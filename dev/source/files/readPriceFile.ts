@@ -4,7 +4,7 @@ import chunk from 'lodash/chunk';
 import dropRightWhile from 'lodash/dropRightWhile';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
-import { reasonOf } from '../../../server/ApiError';
+import { reasonOf } from '../../../server/faults';
 import type { SourceBar } from '../../../server/market/cleanBars';
 import { faultAt, readColumn } from './readColumn';
 import { readTable } from './readTable';

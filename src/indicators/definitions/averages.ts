@@ -1,6 +1,5 @@
 import { defineIndicator } from '../definition';
 import { derive } from '../kernels/columns';
-import { volumeWeighted } from '../kernels/oscillators';
 import { typicalPrice } from '../kernels/ranges';
 import {
   alma,
@@ -11,6 +10,7 @@ import {
   wilder,
   wilderWarmUp,
 } from '../kernels/smoothing';
+import { volumeWeighted } from '../kernels/volume';
 import { sma, wma } from '../kernels/windows';
 import { periodOf } from '../params';
 

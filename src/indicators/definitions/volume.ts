@@ -8,13 +8,10 @@ import {
   runningTotal,
   subtract,
 } from '../kernels/columns';
-import {
-  moneyFlowIndex,
-  moneyFlowVolume,
-  signalAndHistogram,
-} from '../kernels/oscillators';
+import { signalAndHistogram } from '../kernels/oscillators';
 import { midpoint } from '../kernels/ranges';
 import { ema, emaWarmUp } from '../kernels/smoothing';
+import { moneyFlowIndex, moneyFlowVolume } from '../kernels/volume';
 import { sma } from '../kernels/windows';
 import { fastAndSlow, periodOf, signalOf } from '../params';
 import { HISTOGRAM, SIGNAL } from './looks';

@@ -8,6 +8,11 @@ export function emptyColumn(length: number): Column {
   return new Float64Array(length).fill(NaN);
 }
 
+/** Zeros, for a measure of movement, which the first bar lacks. */
+export function noMoves(length: number): Column {
+  return new Float64Array(length).fill(NaN, 0, 1);
+}
+
 /** The index of the first value, or the length when there is none. */
 export function firstValueAt(values: Column): number {
   let index = 0;

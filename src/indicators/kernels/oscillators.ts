@@ -2,23 +2,19 @@ import type { PriceColumns } from '../../types';
 import {
   derive,
   emptyColumn,
+  noMoves,
   ratio,
   ROUNDING,
   subtract,
   type Column,
 } from './columns';
 import { deviationsFromMean } from './meanDeviation';
-import { positionIn, trueRange, typicalPrice } from './ranges';
+import { trueRange, typicalPrice } from './ranges';
 import { ema, wilder } from './smoothing';
 import { sma } from './windows';
 
 /** Scales CCI so that most values fall within ±100. */
 const LAMBERT_CONSTANT = 0.015;
-
-/** Zeros, for a measure of movement, which the first bar lacks. */
-function noMoves(length: number): Column {
-  return new Float64Array(length).fill(NaN, 0, 1);
-}
 
 export function relativeStrength(values: Column, period: number): Column {
   const { length } = values;
@@ -97,37 +93,4 @@ export function directionalMovement(
     return plus === minus ? 0 : 100 * (Math.abs(plus - minus) / (plus + minus));
   });
   return { adx: wilder(spread, period), plusDi, minusDi };
-}
-
-export function moneyFlowIndex(bars: PriceColumns, period: number): Column {
-  const price = typicalPrice(bars);
-  const inflow = noMoves(price.length);
-  const flow = noMoves(price.length);
-  for (let i = 1; i < price.length; i++) {
-    const move = price[i] - price[i - 1];
-    if (Math.abs(move) > price[i] * ROUNDING) {
-      flow[i] = price[i] * bars.volume[i];
-      inflow[i] = move > 0 ? flow[i] : 0;
-    }
-  }
-  return ratio(sma(inflow, period), sma(flow, period), {
-    scale: 100,
-    neutral: 50,
-  });
-}
-
-/** All of a bar's volume when it closes at its high, and minus all at its low. */
-export function moneyFlowVolume(bars: PriceColumns): Column {
-  const position = positionIn(bars, bars.close);
-  return derive(position, i => (2 * position[i] - 1) * bars.volume[i]);
-}
-
-/** Empty where the window has no volume. */
-export function volumeWeighted(
-  price: Column,
-  volume: Column,
-  period: number,
-): Column {
-  const turnover = derive(price, i => price[i] * volume[i]);
-  return ratio(sma(turnover, period), sma(volume, period), { neutral: NaN });
 }

@@ -1,6 +1,5 @@
-import { toCalendarDate } from '../../contract/calendar';
 import type { RecordData } from '../../contract/records';
-import type { Drawing, PriceSeries } from '../../types';
+import type { Drawing } from '../../types';
 import {
   deleteRecords,
   saveRecords,
@@ -11,8 +10,6 @@ import type { AppThunk, RootState } from '../types';
 
 const MAX_DRAWINGS = 200;
 const MAX_UNDO_STEPS = 100;
-/** A close that has moved by a smaller share was corrected, not split: even 101:100 moves it twice as far. */
-const SMALLEST_SPLIT = 0.005;
 
 export type DrawingData = RecordData<'drawing'>;
 
@@ -65,26 +62,3 @@ export const changeDrawings =
     );
     return reversal;
   };
-
-/** The newest finished bar. A split restates its close, which gives the factor. */
-export function basisOf({
-  day,
-  close,
-  compression,
-}: PriceSeries): DrawingData['basis'] {
-  const at = day.length - 2;
-  return at < 0
-    ? null
-    : { date: toCalendarDate(day[at]), compression, close: close[at] };
-}
-
-/** A drawing's points at today's prices, given what its basis bar's close has become. */
-export function restatedPoints(
-  { points, basis }: DrawingData,
-  presentClose: number | null | undefined,
-): DrawingData['points'] {
-  const factor = basis && presentClose ? presentClose / basis.close : 1;
-  return Math.abs(factor - 1) < SMALLEST_SPLIT
-    ? points
-    : points.map(({ date, price }) => ({ date, price: price * factor }));
-}
