@@ -12,8 +12,6 @@ import { saveSettled } from './persistence/savingSlice';
 import { rootReducer } from './rootReducer';
 import type { AppStore, StoreHandle, ThunkExtra } from './types';
 
-export type { StoreHandle };
-
 /** Builds the store. An entry point calls it once, and shares the handle with the background task. */
 export function openStore(services: Services): StoreHandle {
   const repositories = createRepositories(services);

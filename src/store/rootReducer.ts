@@ -1,7 +1,8 @@
 import { combineReducers } from '@reduxjs/toolkit';
 import { accountSlice } from './account/accountSlice';
 import { deviceSlice } from './deviceSlice';
-import { marketReducers } from './market/reducers';
+import { connectionSlice } from './market/connectionSlice';
+import { quotesSlice } from './market/quotesSlice';
 import { savingSlice } from './persistence/savingSlice';
 import { recordsReducer, shelfReducer } from './records/reducers';
 import { syncSlice } from './sync/syncSlice';
@@ -13,5 +14,6 @@ export const rootReducer = combineReducers({
   account: accountSlice.reducer,
   saving: savingSlice.reducer,
   sync: syncSlice.reducer,
-  ...marketReducers,
+  connection: connectionSlice.reducer,
+  quotes: quotesSlice.reducer,
 });
