@@ -23,7 +23,7 @@ export type Query = <Row extends QueryResultRow>(
   values?: unknown[],
 ) => Promise<Row[]>;
 
-export interface Database {
+export interface Postgres {
   query: Query;
   transaction<T>(work: (query: Query) => Promise<T>): Promise<T>;
   close(): Promise<void>;
@@ -56,7 +56,7 @@ export function openDatabase(
   databaseUrl: string,
   logger: Logger,
   timeoutMs = DEFAULT_TIMEOUT_MS,
-): Database {
+): Postgres {
   const parsers = new TypeOverrides();
   parsers.setTypeParser(types.builtins.INT8, Number);
   const pool = new Pool({

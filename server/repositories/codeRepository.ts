@@ -1,5 +1,5 @@
 import type { CodeRepository, SignInState } from '../accounts/AccountStore';
-import type { Database } from '../database/openDatabase';
+import type { Postgres } from '../database/openDatabase';
 
 type CodeRow = { sent_at: Date[] } & (
   | { code_hash: string; expires_at: Date; tries_left: number }
@@ -20,7 +20,7 @@ function toState(row: CodeRow): SignInState {
   };
 }
 
-export function createCodeRepository(database: Database): CodeRepository {
+export function createCodeRepository(database: Postgres): CodeRepository {
   return {
     change: (addressHash, change) =>
       database.transaction(async query => {

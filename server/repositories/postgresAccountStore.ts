@@ -1,10 +1,10 @@
 import type { AccountStore } from '../accounts/AccountStore';
-import type { Database } from '../database/openDatabase';
+import type { Postgres } from '../database/openDatabase';
 import { createCodeRepository } from './codeRepository';
 import { createRecordRepository } from './recordRepository';
 import { createUserRepository } from './userRepository';
 
-export function createPostgresAccountStore(database: Database): AccountStore {
+export function createPostgresAccountStore(database: Postgres): AccountStore {
   return {
     codes: createCodeRepository(database),
     users: createUserRepository(database),

@@ -4,7 +4,7 @@ import type {
   RecordRow,
   Usage,
 } from '../accounts/AccountStore';
-import type { Database, Query } from '../database/openDatabase';
+import type { Postgres, Query } from '../database/openDatabase';
 
 /**
  * The planner takes a new account to be small, and would read all of it for
@@ -49,7 +49,7 @@ function heldRecords(query: Query, userId: string, usage: Usage): HeldRecords {
   };
 }
 
-export function createRecordRepository(database: Database): RecordRepository {
+export function createRecordRepository(database: Postgres): RecordRepository {
   return {
     hold: (userId, work) =>
       database.transaction(async query => {

@@ -1,11 +1,11 @@
 import type { UserRepository } from '../accounts/AccountStore';
-import type { Database } from '../database/openDatabase';
+import type { Postgres } from '../database/openDatabase';
 
 interface SessionRow {
   user_id: string;
 }
 
-export function createUserRepository({ query }: Database): UserRepository {
+export function createUserRepository({ query }: Postgres): UserRepository {
   return {
     async openSession(email, tokenHash) {
       const [session] = await query<SessionRow>(

@@ -30,11 +30,11 @@ export const NO_TERMS: Omit<Terms, 'type'> = {
 const isAtLeastZero = (value: number | null): value is number =>
   value !== null && Number.isFinite(value) && value >= 0;
 
-const isPositive = (value: number | null): value is number =>
+const isAboveZero = (value: number | null): value is number =>
   isAtLeastZero(value) && value !== 0;
 
 const isRatioPart = (value: number | null): boolean =>
-  isPositive(value) && Number.isInteger(value);
+  isAboveZero(value) && Number.isInteger(value);
 
 /** Checks only the numbers that the entry's type uses. */
 export function faultInTerms(terms: Terms): Reason | null {
@@ -43,12 +43,12 @@ export function faultInTerms(terms: Terms): Reason | null {
     return [ratioFrom, ratioTo].every(isRatioPart) ? null : 'INVALID_RATIO';
   }
   if (type === 'Dividend') {
-    if (!isPositive(amount)) {
+    if (!isAboveZero(amount)) {
       return 'INVALID_AMOUNT';
     }
     return isAtLeastZero(fee) && fee < amount ? null : 'INVALID_FEE';
   }
-  if (!isPositive(quantity)) {
+  if (!isAboveZero(quantity)) {
     return 'INVALID_QUANTITY';
   }
   if (!isAtLeastZero(price)) {

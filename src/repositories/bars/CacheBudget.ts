@@ -17,7 +17,7 @@ interface FolderUse {
 /** Holds the cached bars under a size, by removing whole symbols, least recently used first. Its value is the folder last written. */
 export class CacheBudget extends Observable<FolderUse | null> {
   private readonly turns = new PQueue({ concurrency: 1 });
-  private ledger: Map<string, FolderUse> | null = null;
+  private uses: Map<string, FolderUse> | null = null;
 
   constructor(
     private readonly files: CacheFiles,
@@ -30,10 +30,10 @@ export class CacheBudget extends Observable<FolderUse | null> {
   /** Takes note of a folder that has just been written, and makes room for it. */
   account(path: string, usedAt: number): Promise<void> {
     return this.turns.add(async () => {
-      const ledger = this.ledger ?? (await this.survey());
+      const uses = this.uses ?? (await this.survey());
       const use = { path, usedAt, bytes: await this.files.bytesIn(path) };
       if (use.bytes > 0) {
-        await this.trim(ledger.set(path, use));
+        await this.trim(uses.set(path, use));
         this.publish(use);
       }
     });
@@ -41,14 +41,14 @@ export class CacheBudget extends Observable<FolderUse | null> {
 
   measure(): Promise<FolderUse[]> {
     return this.turns.add(async () => {
-      const ledger = this.ledger ?? (await this.survey());
-      return [...ledger.values()];
+      const uses = this.uses ?? (await this.survey());
+      return [...uses.values()];
     });
   }
 
   clear(): Promise<void> {
     return this.turns.add(async () => {
-      this.ledger = null;
+      this.uses = null;
       await this.files.settled();
       for (const path of await this.paths()) {
         await this.files.remove(path);
@@ -65,16 +65,16 @@ export class CacheBudget extends Observable<FolderUse | null> {
 
   /** One folder at a time, so that a chart's reads never queue behind hundreds of listings. */
   private async survey(): Promise<Map<string, FolderUse>> {
-    const ledger = new Map<string, FolderUse>();
+    const uses = new Map<string, FolderUse>();
     for (const path of await this.paths()) {
-      ledger.set(path, { path, bytes: await this.files.bytesIn(path) });
+      uses.set(path, { path, bytes: await this.files.bytesIn(path) });
     }
-    this.ledger = ledger;
-    return ledger;
+    this.uses = uses;
+    return uses;
   }
 
-  private async trim(ledger: Map<string, FolderUse>): Promise<void> {
-    const folders = [...ledger.values()];
+  private async trim(uses: Map<string, FolderUse>): Promise<void> {
+    const folders = [...uses.values()];
     let excess = sumBy(folders, 'bytes') - this.capBytes;
     if (excess <= 0) {
       return;
@@ -86,7 +86,7 @@ export class CacheBudget extends Observable<FolderUse | null> {
     for (const { path, bytes } of sortBy(folders, 'usedAt')) {
       if (excess > 0 && !this.mustStay(path)) {
         await this.files.remove(path);
-        ledger.delete(path);
+        uses.delete(path);
         excess -= bytes;
       }
     }
