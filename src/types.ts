@@ -1,7 +1,7 @@
 import type { Compression } from './contract/calendar';
 import type { RecordData, RecordKind } from './contract/records';
 
-/** Bars as columns, oldest first. A missing volume is NaN. */
+/** Bars as columns, oldest first. Prices are above 0, and a missing volume is NaN. */
 export interface PriceColumns {
   open: Float64Array;
   high: Float64Array;
