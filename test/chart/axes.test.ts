@@ -198,19 +198,25 @@ describe('dates', () => {
     );
   });
 
-  test('in view name their month and year when no tick does', () => {
-    const bars = wavyBars(10, { last: '1980-12-23' });
-    expect(dateAxis(zoomTo(createRig().load(bars), 20))).toEqual([
-      '15',
-      '22',
-      'Dec 1980',
-    ]);
+  test.each([
+    ['1980-12-23', ['15', '22', 'Dec 1980']],
+    ['2019-11-01', ['22', 'Oct 2019']],
+  ])('up to %s name their month and year, as no tick does', (last, labels) => {
+    const rig = createRig().load(wavyBars(10, { last }));
+    expect(dateAxis(place(zoomTo(rig, 20), last, 322))).toEqual(labels);
+  });
+
+  test('that no tick falls among name their years', () => {
+    const months = rollUp(wavyBars(1400, { last: '2017-10-13' }), 'M');
+    const rig = createRig().show({ series: toSeries(months, 'M') });
+    expect(dateAxis(zoomTo(rig, 500))).toEqual(['2012–17']);
   });
 
   test('are marked all the way where monthly rows give way to daily ones', () => {
     const months = rollUp(wavyBars(1900, { last: '1998-12-31' }), 'M');
-    const bars = [...months, ...wavyBars(240, { last: '1999-12-10' })];
-    expect(dateAxis(zoomTo(createRig().load(bars), 500))).toContain('Jul');
+    const bars = [...months, ...wavyBars(240, { last: '1999-12-03' })];
+    const labels = dateAxis(zoomTo(createRig().load(bars), 500));
+    expect(labels.slice(-4)).toEqual(['1999', 'Apr', 'Jul', 'Oct']);
   });
 
   test('a week that spans New Year is one bar, in two months', () => {

@@ -135,24 +135,20 @@ export function paintDateAxis(
     })
     .filter(({ x, width }) => isClear(x, width));
 
-  const caption = dateCaption(scene.series, frame.view, labels);
+  // Only a year may reach into the corner, since it leaves the caption nothing to say.
+  const kept = labels.filter(
+    ({ x, width, rank }) => rank === 'year' || x + width <= plot.width,
+  );
+  const caption = dateCaption(scene.series, frame.view, kept);
   const room = valueAxisWidth - AXIS_PADDING - 2;
   const corner = plot.width + AXIS_PADDING;
   const captioned = caption !== null && isClear(corner, room);
   if (captioned) {
     writeWithin(canvas, studio, caption, corner, y, colors.text, room);
   }
-  labels.forEach(({ text, x, width, rank }) => {
-    if (!captioned || x + width <= plot.width) {
-      const minor = rank === ticks[ticks.length - 1].rank;
-      write(
-        canvas,
-        studio,
-        text,
-        x,
-        y,
-        minor ? colors.secondaryText : colors.text,
-      );
-    }
+  (captioned ? kept : labels).forEach(({ text, x, rank }) => {
+    const minor = rank === ticks[ticks.length - 1].rank;
+    const color = minor ? colors.secondaryText : colors.text;
+    write(canvas, studio, text, x, y, color);
   });
 }

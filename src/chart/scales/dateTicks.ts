@@ -71,6 +71,7 @@ export function dateTicks(
       each => (monthWidth * each.months) / each.days.length >= COMFORTABLE_GAP,
     ) ?? CUTS[CUTS.length - 1];
 
+  // Newest first, so that the year nearest before a month is the one that stays.
   const candidates: DateTick[] = [];
   const lastMonth = monthOf(lastDay);
   const firstMonth = Math.floor(monthOf(firstDay) / cut.months) * cut.months;
@@ -79,7 +80,7 @@ export function dateTicks(
       const slot = slotOfDay(series, firstDayOfMonth(month) + date - 2) + 1;
       const x = xOfSlot(view, width, slot);
       if (slot >= 0 && x >= 0 && x <= width) {
-        candidates.push(tickAt(series, slot, x));
+        candidates.unshift(tickAt(series, slot, x));
       }
     }
   }
@@ -102,20 +103,24 @@ export function dateTicks(
   return ticks;
 }
 
-/** What the ticks leave unsaid of the dates in view: their year, or their month too. */
+/** What the ticks, highest rank first, leave unsaid of the dates in view: their years, or their month too. */
 export function dateCaption(
   series: PriceSeries,
   view: Viewport,
   ticks: DateTick[],
 ): string | null {
   'worklet';
-  if (ticks.some(tick => tick.rank === 'year')) {
+  if (ticks[0]?.rank === 'year') {
     return null;
   }
   const [first, last] = barsInView(view, series.day.length);
-  const month = monthOf(series.day[Math.round((first + last) / 2)]);
-  const year = String(Math.floor(month / 12));
-  return ticks.some(tick => tick.rank === 'month')
-    ? year
-    : `${SHORT_MONTHS[month % 12]} ${year}`;
+  const yearAt = (bar: number): string =>
+    String(Math.floor(monthOf(series.day[bar]) / 12));
+  if (ticks.length === 0 && yearAt(first) !== yearAt(last)) {
+    return `${yearAt(first)}–${yearAt(last).slice(2)}`;
+  }
+  const middle = Math.round((first + last) / 2);
+  return ticks[0]?.rank === 'day'
+    ? `${SHORT_MONTHS[monthOf(series.day[middle]) % 12]} ${yearAt(middle)}`
+    : yearAt(middle);
 }
