@@ -90,7 +90,6 @@ export function ChartDesk({ symbol, look }: Props) {
         </View>
       )}
       <View style={[styles.body, sides]}>
-        <ToastBar />
         <View style={styles.body}>
           <ChartPlot chart={chart} rail={landscape} />
           {!series && (
@@ -98,6 +97,9 @@ export function ChartDesk({ symbol, look }: Props) {
               <ChartStatus symbol={symbol} history={history} />
             </View>
           )}
+          <View style={styles.toast}>
+            <ToastBar />
+          </View>
         </View>
       </View>
       {editor.active && (

@@ -18,6 +18,8 @@ export const deskStyles = ({ colors, space }: Theme) =>
       inset: 0,
       backgroundColor: colors.surface,
     },
+    // In a row of its own, it would move the prices under a finger as it came and went.
+    toast: { position: 'absolute', top: 0, left: 0, right: 0 },
     // Its colour runs on under a notch.
     notice: { backgroundColor: colors.noticeTint },
     readoutRow: {
