@@ -13,7 +13,7 @@ import type { Goal, Message, Rest, Scene } from './engine/state';
 import { createLink, type Link } from './link';
 import type { ChartCommands, ChartOptions, VisibleRange } from './types';
 import { useScene } from './useScene';
-import type { Size } from './view/layout';
+import type { PlotPlace } from './view/layout';
 
 /** Hand it to `ChartPlot`, `ChartReadout` and `ChartOverview`. */
 export interface Chart extends ChartCommands {
@@ -24,7 +24,7 @@ export interface Chart extends ChartCommands {
     scene: Scene | null;
     rest: Rest | null;
     link: Link;
-    resize(size: Size): void;
+    resize(size: PlotPlace): void;
   };
 }
 
@@ -51,7 +51,7 @@ function deliver(
 export function useChart(options: ChartOptions): Chart {
   const { edge, warmUpBars, drawings, selectedId } = options;
   const { tool, ink } = options.armed ?? {};
-  const [size, resize] = useState<Size | null>(null);
+  const [size, resize] = useState<PlotPlace | null>(null);
   const [rest, setRest] = useState<Rest | null>(null);
   const hear = useStableCallback((message: Message) =>
     deliver(message, options, setRest),

@@ -7,7 +7,7 @@ import type { Link } from './link';
 import { priceLabel } from './scales/labels';
 import type { ChartOptions } from './types';
 import { useTypeface } from './useTypeface';
-import { layOut, type Size } from './view/layout';
+import { layOut, type PlotPlace } from './view/layout';
 
 const firstTimeOnly = once((work: () => void) => work());
 
@@ -15,7 +15,7 @@ const firstTimeOnly = once((work: () => void) => work());
 export function useScene(
   link: Link,
   options: ChartOptions,
-  size: Size | null,
+  size: PlotPlace | null,
 ): Scene | null {
   const { symbol, series, chartType, logScale, theme, studies } = options;
   const typeface = useTypeface();

@@ -302,3 +302,15 @@ test('labels never overlap or clip', () => {
     { seed: 11, numRuns: 60 },
   );
 });
+
+test('the lowest price stays above the zoom buttons in a short pane', () => {
+  const series = toSeries(wavyBars(200), 'D');
+  const size = { width: 320, height: 350, buttonRoom: 41 };
+  const rig = Object.assign(createRig(), { size })
+    .show({ series, studies: studiesOf(series, 'rsi', 'macd', 'obv', 'atr') })
+    .settle();
+  const lowest = Math.min(...series.low.slice(-98));
+  expect(yOfValue(scaleOf(rig), lowest)).toBeCloseTo(
+    rig.layout.panes[0].height - 41,
+  );
+});

@@ -9,7 +9,7 @@ import {
   fingersUp,
 } from '../gestures/touches';
 import { useFingers, type FingerWorklets } from '../gestures/useFingers';
-import { chartStyles } from '../styles/Chart.styles';
+import { BUTTON_ROOM, chartStyles } from '../styles/Chart.styles';
 import type { Chart } from '../useChart';
 import { HistoryStatus } from './HistoryStatus';
 import { onSize, PictureCanvas } from './PictureCanvas';
@@ -37,7 +37,12 @@ export function ChartPlot({ chart, rail }: Props) {
   const focus = scene && rest && describeBar(scene, rest);
 
   const plot = (
-    <View style={styles.plot} onLayout={onSize(resize)}>
+    <View
+      style={styles.plot}
+      onLayout={onSize(size =>
+        resize({ ...size, buttonRoom: rail ? 0 : BUTTON_ROOM }),
+      )}
+    >
       <PictureCanvas picture={link.pictures.plot} />
       {scene && rest && (
         <>

@@ -68,7 +68,8 @@ function buildPricePane(studio: Studio, scene: Scene): Pane {
   );
   pane.scale.log = scene.logScale;
   pane.scale.top += height * PRICE_MARGIN.top;
-  pane.scale.bottom = height * (1 - PRICE_MARGIN.foot);
+  pane.scale.bottom =
+    height - Math.max(height * PRICE_MARGIN.foot, layout.buttonRoom);
   return pane;
 }
 

@@ -4,6 +4,8 @@ import type { Theme } from '../../theme';
 const READOUT_HEIGHT = 40;
 const BUTTON_FACE = 34;
 const BUTTONS = 3;
+/** From the price pane's foot to just above the buttons' faces. */
+export const BUTTON_ROOM = BUTTON_FACE + 7;
 
 export const chartStyles = ({
   colors,

@@ -3,6 +3,11 @@ export interface Size {
   height: number;
 }
 
+export interface PlotPlace extends Size {
+  /** How far up the price pane any buttons over it reach. */
+  buttonRoom?: number;
+}
+
 export interface Band {
   top: number;
   height: number;
@@ -14,6 +19,7 @@ export interface Layout {
   valueAxisWidth: number;
   /** The price pane, then each sub-pane. */
   panes: Band[];
+  buttonRoom: number;
   pixelRatio: number;
 }
 
@@ -27,13 +33,14 @@ const MIN_AXIS_DIGITS = 6;
 const MAX_SUB_PANE_HEIGHT = 110;
 const MAX_SUB_PANE_SHARE = 0.26;
 const MAX_SUB_PANES_SHARE = 0.56;
+const MAX_BUTTON_SHARE = 1 / 3;
 
 /**
  * The axis is as wide as the latest price needs, whatever is in view, so that
  * neither panning nor older pages can shift the bars.
  */
 export function layOut(
-  size: Size,
+  size: PlotPlace,
   subPanes: number,
   latestPrice: string,
   pixelRatio: number,
@@ -58,6 +65,7 @@ export function layOut(
         height: subHeight,
       })),
     ],
+    buttonRoom: Math.min(size.buttonRoom ?? 0, priceHeight * MAX_BUTTON_SHARE),
     pixelRatio,
   };
 }
