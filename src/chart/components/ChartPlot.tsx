@@ -35,6 +35,14 @@ export function ChartPlot({ chart, rail }: Props) {
   const styles = useStyles(chartStyles);
   const gesture = useFingers(link, TOUCHES);
   const focus = scene && rest && describeBar(scene, rest);
+  const buttons = scene && rest && (
+    <ViewButtons
+      link={link}
+      count={rest.count}
+      atLatest={rest.atLatest}
+      upright={rail}
+    />
+  );
 
   const plot = (
     <View
@@ -78,7 +86,7 @@ export function ChartPlot({ chart, rail }: Props) {
               paneHeight={scene.layout.panes[0].height}
               onRetry={options.onRetryHistory}
             />
-            {!rail && !options.armed && <ViewButtons link={link} rest={rest} />}
+            {!rail && !options.armed && buttons}
           </View>
         </>
       )}
@@ -87,11 +95,7 @@ export function ChartPlot({ chart, rail }: Props) {
   return (
     <View style={styles.withRail}>
       {plot}
-      {rail && (
-        <View style={styles.rail}>
-          {scene && rest && <ViewButtons upright link={link} rest={rest} />}
-        </View>
-      )}
+      {rail && <View style={styles.rail}>{buttons}</View>}
     </View>
   );
 }

@@ -60,31 +60,30 @@ function RoundButton({ icon, label, disabled, onPress }: RoundButtonProps) {
   );
 }
 
-interface Props {
+interface Props extends Pick<Rest, 'count' | 'atLatest'> {
   link: Link;
-  rest: Rest;
   /** In a column beside the plot. Otherwise they float over the volume, clear of the latest bars. */
   upright?: boolean;
 }
 
 /** Latest comes and goes without shifting the zoom buttons under the thumb. */
-export const ViewButtons = memo(({ link, rest, upright }: Props) => {
+export const ViewButtons = memo(({ link, count, atLatest, upright }: Props) => {
   const styles = useStyles(chartStyles);
   return (
     <View style={upright ? styles.buttonColumn : styles.buttons}>
       <RoundButton
         icon="minus"
         label="Zoom out"
-        disabled={rest.count >= MAX_BARS}
+        disabled={count >= MAX_BARS}
         onPress={() => link.runStaged(zoomStep, -1)}
       />
       <RoundButton
         icon="plus"
         label="Zoom in"
-        disabled={rest.count <= MIN_BARS}
+        disabled={count <= MIN_BARS}
         onPress={() => link.runStaged(zoomStep, 1)}
       />
-      {!rest.atLatest && (
+      {!atLatest && (
         <RoundButton
           icon="chevron-double-right"
           label="Latest"
