@@ -45,6 +45,14 @@ describe('on the smallest phone, the legend', () => {
   });
 });
 
+test('a low sub-pane shows one value, and all of them under the crosshair', () => {
+  const rig = showing({ width: 516, height: 232 }, ...SUB_PANES);
+  const stochastic = () => wordsIn(rig.engine.stage.panes[3]).join(' ');
+  expect(stochastic()).toMatch(/^Stoch [\d.]+$/);
+  rig.down([100, 50]).wait(400);
+  expect(stochastic()).toMatch(/^Stoch [\d.]+ [\d.]+$/);
+});
+
 test('a legend with no room for every name counts the rest', () => {
   const [pane] = showing({ width: 320, height: 200 }, ...OVERLAYS, ...SUB_PANES)
     .engine.stage.panes;

@@ -11,6 +11,8 @@ import { LINE_HEIGHT, paintPlate, textWidth, write } from './text';
 export const LEGEND_SHARE = 0.36;
 /** The most of the price pane that the crosshair's values may cover. The zoom buttons have the rest. */
 const READING_SHARE = 0.74;
+/** In a lower pane even one row lies over the lines, so it is kept short. */
+const LOW_PANE = 44;
 
 const MARGIN = { side: 8, top: 3 };
 const WORD_GAP = 6;
@@ -90,7 +92,10 @@ function fitRows(
     ['title', most],
   ];
   let rows: Row[] = [];
-  for (const [wording, limit] of tries) {
+  const longestWhenLow = bar === null ? 'first' : 'brief';
+  const longest = pane.height < LOW_PANE ? longestWhenLow : 'named';
+  const from = tries.findIndex(([wording]) => wording === longest);
+  for (const [wording, limit] of tries.slice(from)) {
     const words = studies.map(ways => ways[wording]);
     rows = setRows(studio, words, room);
     if (rows.length <= limit) {

@@ -63,7 +63,7 @@ function columnsOf(stage: Stage, cells: ReadoutCell[], room: number): Column[] {
     ]),
     ...(needed * LEAST_SIZE <= room
       ? [open, high, low, close].map(headed(price))
-      : [paired(open, close), paired(high, low)]),
+      : [paired(open, low), paired(high, close)]),
     ...volume.map(headed(WIDEST.volume)),
   ];
 }
