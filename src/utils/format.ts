@@ -88,16 +88,26 @@ export function formatPercent(value: Figure): string {
   return write(value, 2, { signed: true, suffix: '%' });
 }
 
-/** `$1,234.50` or `1,234.50 USD`. A currency without a well-known sign always shows its code. */
+/** A currency without a well-known sign always shows its code. */
+export function currencyMarks(
+  currency: string,
+  display: CurrencyDisplay,
+): { prefix: string; suffix: string } {
+  const sign = display === 'symbol' ? CURRENCY_SIGNS[currency] : undefined;
+  return { prefix: sign ?? '', suffix: sign ? '' : ` ${currency}` };
+}
+
+/** `$1,234.50` or `1,234.50 USD` */
 export function formatMoney(
   value: Figure,
   currency: string,
   display: CurrencyDisplay,
   { decimals = 2, signed }: { decimals?: number; signed?: boolean } = {},
 ): string {
-  const prefix = display === 'symbol' ? CURRENCY_SIGNS[currency] : undefined;
-  const suffix = prefix ? '' : ` ${currency}`;
-  return write(value, decimals, { signed, prefix, suffix });
+  return write(value, decimals, {
+    signed,
+    ...currencyMarks(currency, display),
+  });
 }
 
 /** `950`, `5.10M`, `1.70T` */

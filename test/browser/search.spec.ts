@@ -63,7 +63,7 @@ test('Details shows the figures and news, and its three actions lead on', async 
     /^Day range\d.* – \d/,
     /^52-week high\d/,
     /^52-week low\d/,
-    /^Market cap\d.* INR$/,
+    /^Market cap₹[\d.,]+[BT]$/,
     'ExchangeNSE',
   ]);
   await expect(page.getByTestId('news-row').first()).toBeVisible();

@@ -27,12 +27,11 @@ const DAILY = toSeries(
   'D',
 );
 
-const figures = (changes, daily) =>
+const figures = (changes, daily, display = 'symbol') =>
   Object.fromEntries(
-    figuresOf({ ...QUOTE, ...changes }, daily).map(({ label, text }) => [
-      label,
-      text,
-    ]),
+    figuresOf({ ...QUOTE, ...changes }, daily, display).map(
+      ({ label, text }) => [label, text],
+    ),
   );
 
 test("the newest daily bar gives the day's figures that a quote lacks", () => {
@@ -43,7 +42,7 @@ test("the newest daily bar gives the day's figures that a quote lacks", () => {
     Volume: '5.10M',
     '52-week high': '130.00',
     '52-week low': '80.00',
-    'Market cap': '1.70T USD',
+    'Market cap': '$1.70T',
     Exchange: 'NASDAQ',
   });
 });
@@ -68,4 +67,8 @@ test('what is unknown, or only known of an earlier day, is a dash', () => {
     'Market cap': '—',
     '52-week low': '—',
   });
+});
+
+test('market cap follows the currency display', () => {
+  expect(figures({}, null, 'code')['Market cap']).toBe('1.70T USD');
 });

@@ -1,14 +1,15 @@
 import { toDayNumber } from '../../contract/calendar';
 import type { Quote } from '../../contract/market';
-import type { PriceSeries } from '../../types';
+import type { CurrencyDisplay, PriceSeries } from '../../types';
 import {
+  currencyMarks,
   formatCompact,
   formatPrice,
   NO_VALUE,
   priceDecimals,
 } from '../../utils/format';
 
-export interface Figure {
+interface Figure {
   label: string;
   text: string;
 }
@@ -29,13 +30,18 @@ function barOfTheDay(quote: Quote, daily: PriceSeries | null) {
 }
 
 /** What Details lists. Daily bars stand in for the day's figures where the quote lacks them. */
-export function figuresOf(quote: Quote, daily: PriceSeries | null): Figure[] {
+export function figuresOf(
+  quote: Quote,
+  daily: PriceSeries | null,
+  display: CurrencyDisplay,
+): Figure[] {
   const decimals = priceDecimals(quote.lastPrice, quote.symbol);
   const price = (value?: number | null) =>
     value && value > 0 ? formatPrice(value, decimals) : NO_VALUE;
   const bar = barOfTheDay(quote, daily);
   const low = quote.dayLow || bar?.low;
   const high = quote.dayHigh || bar?.high;
+  const { prefix, suffix } = currencyMarks(quote.currency, display);
 
   return [
     { label: 'Open', text: price(quote.open || bar?.open) },
@@ -50,7 +56,7 @@ export function figuresOf(quote: Quote, daily: PriceSeries | null): Figure[] {
     {
       label: 'Market cap',
       text: quote.marketCap
-        ? `${formatCompact(quote.marketCap)} ${quote.currency}`
+        ? prefix + formatCompact(quote.marketCap) + suffix
         : NO_VALUE,
     },
     { label: 'Exchange', text: quote.exchange || NO_VALUE },

@@ -1,6 +1,6 @@
 import upperFirst from 'lodash/upperFirst';
 import type { Choice } from '../../components';
-import { isClosed, type Held, type Side } from '../../ledger';
+import { openBooks, type Held, type Side } from '../../ledger';
 import type { CurrencyDisplay, Portfolio } from '../../types';
 import { counted } from '../../utils/counted';
 import {
@@ -69,9 +69,9 @@ export function lot(quantity: number, price: string): string {
   return `${formatQuantity(quantity)} @ ${price}`;
 }
 
-/** `3 open positions` */
+/** `3 open positions`. A long and a short in one symbol are two. */
 export function positionCount(positions: readonly Held[]): string {
-  const open = positions.filter(({ holding }) => !isClosed(holding));
+  const open = positions.flatMap(({ holding }) => openBooks(holding));
   return upperFirst(counted(open.length, 'open position'));
 }
 

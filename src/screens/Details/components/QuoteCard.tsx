@@ -12,16 +12,24 @@ import { useBarHistory } from '../../../hooks/useBarHistory';
 import { useAppSelector } from '../../../hooks/useStore';
 import { useTimeText } from '../../../hooks/useTimeText';
 import { selectSettings } from '../../../store/settings';
+import type { PriceSeries } from '../../../types';
 import { formatInstant } from '../../../utils/formatDate';
 import { changeText, priceText } from '../../../utils/formatQuote';
-import { figuresOf, hasDayFigures, type Figure } from '../helpers';
+import { figuresOf, hasDayFigures } from '../helpers';
 import { detailsStyles } from '../styles/Details.styles';
 
-function FigureGrid({ figures }: { figures: Figure[] }) {
+function FigureGrid({
+  quote,
+  daily,
+}: {
+  quote: Quote;
+  daily: PriceSeries | null;
+}) {
   const styles = useStyles(detailsStyles);
+  const { currencyDisplay } = useAppSelector(selectSettings);
   return (
     <View style={styles.figures}>
-      {figures.map(({ label, text }) => (
+      {figuresOf(quote, daily, currencyDisplay).map(({ label, text }) => (
         <View key={label} accessible testID="figure" style={styles.figure}>
           <AppText variant="caption" color="secondaryText">
             {label}
@@ -36,7 +44,7 @@ function FigureGrid({ figures }: { figures: Figure[] }) {
 /** Its own component, so that bars are fetched only for a quote that needs them. */
 function FiguresWithBars({ quote }: { quote: Quote }) {
   const { series } = useBarHistory(quote.symbol, 'D');
-  return <FigureGrid figures={figuresOf(quote, series)} />;
+  return <FigureGrid quote={quote} daily={series} />;
 }
 
 export function QuoteCard({ quote }: { quote: Quote }) {
@@ -59,7 +67,7 @@ export function QuoteCard({ quote }: { quote: Quote }) {
       </View>
       <Divider />
       {hasDayFigures(quote) ? (
-        <FigureGrid figures={figuresOf(quote, null)} />
+        <FigureGrid quote={quote} daily={null} />
       ) : (
         <FiguresWithBars quote={quote} />
       )}
