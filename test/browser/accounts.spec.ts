@@ -129,7 +129,7 @@ test('signing in explains each mistake, and a refused session asks to sign in ag
   await expect(settingsTab).toHaveAccessibleName('Settings');
   await expect(settingsTab).not.toContainText('!');
 
-  await phone.button('1 change not backed up').tap();
+  await phone.button('1 change refused').tap();
   await expect(phone.text(/Enter a name/)).toBeVisible();
 });
 

@@ -146,7 +146,7 @@ test('a sixth active alert needs Premium, or another turned off', async ({
   expect(await phone.read('permission')).toBe('undetermined');
 
   await page.getByRole('switch', { name: /501\.00/ }).tap();
-  await expect(phone.text('4 of 5 active')).toBeVisible();
+  await expect(phone.text('4 active, limit 5')).toBeVisible();
   await sixth.tap();
   await expect(sixth).toBeChecked();
 });
@@ -165,7 +165,7 @@ test('Premium bought at the limit makes room, up to a limit of its own', async (
   await toggles.nth(0).tap();
   await phone.button('Get Premium').tap();
   await toggles.nth(0).tap();
-  await expect(phone.text('100 of 100 active')).toBeVisible();
+  await expect(phone.text('100 active, limit 100')).toBeVisible();
 
   await toggles.nth(1).tap();
   await expect(phone.text('Alert limit reached')).toBeVisible();

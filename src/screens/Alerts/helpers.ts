@@ -18,7 +18,5 @@ export function describeState(
 
 /** A lapsed subscription or a sync can leave more alerts on than the limit. */
 export function describeUsage(active: number, limit: number): string {
-  return active > limit
-    ? `${active} active, limit ${limit}`
-    : `${active} of ${limit} active`;
+  return `${active} active, limit ${limit}`;
 }

@@ -17,7 +17,7 @@ export function WatchScreen() {
           <EmptyView
             icon="playlist-plus"
             title="Create your first list"
-            message="Keep the stocks and currency pairs you follow one tap from their charts."
+            message="Follow stocks and currency pairs. Tap one to open its chart."
             action={newList.action}
           />
         </Page>

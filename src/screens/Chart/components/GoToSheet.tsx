@@ -76,7 +76,7 @@ export function GoToSheet({
   return (
     <Sheet open={open} onClose={close} title="Go to" footer={footer} flush>
       <View style={styles.fields}>
-        <Field label="The latest">
+        <Field label="Range">
           <View style={styles.ranges}>
             {RANGES.map(({ label, months }) => (
               <Touchable

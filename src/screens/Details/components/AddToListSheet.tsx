@@ -30,7 +30,7 @@ export function AddToListSheet({ symbol, ...sheet }: Props) {
     return {
       label: name,
       icon: listed ? 'check-circle' : 'format-list-bulleted',
-      detail: listed ? `Has ${symbol}` : undefined,
+      detail: listed ? 'Already in list' : undefined,
       onPress: () => addTo(id, name),
     };
   });

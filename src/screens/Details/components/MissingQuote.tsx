@@ -37,7 +37,7 @@ export function MissingQuote({ symbol }: { symbol: string }) {
       title={`No price for ${symbol}`}
       message={
         status === 'unknown'
-          ? 'It may be misspelt, or no longer listed.'
+          ? 'Check the symbol. It may have been renamed or delisted.'
           : 'The server did not answer.'
       }
       onRetry={() => setStatus('loading')}

@@ -16,7 +16,7 @@ export function RefusedRow() {
   const [open, setOpen] = useState(false);
   const unlisted = refused.length - MOST_LISTED;
 
-  function tryAgain() {
+  function retry() {
     setOpen(false);
     dispatch(resendRefused());
     dispatch(syncRequested());
@@ -30,7 +30,7 @@ export function RefusedRow() {
           <Row
             icon="cloud-alert-outline"
             color="noticeText"
-            title={`${counted(refused.length, 'change')} not backed up`}
+            title={`${counted(refused.length, 'change')} refused`}
             chevron
             onPress={() => setOpen(true)}
           />
@@ -42,7 +42,7 @@ export function RefusedRow() {
         onClose={() => setOpen(false)}
         title="Not backed up"
         subtitle="These are on this phone only"
-        footer={<ActionButton grow label="Try again" onPress={tryAgain} />}
+        footer={<ActionButton grow label="Retry" onPress={retry} />}
       >
         {refused.slice(0, MOST_LISTED).map(record => (
           <Row
