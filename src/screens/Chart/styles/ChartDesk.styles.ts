@@ -9,7 +9,7 @@ export const afterAMoment = {
   animationFillMode: 'backwards',
 } as const;
 
-export const deskStyles = ({ colors, space }: Theme) =>
+export const deskStyles = ({ colors, radius, space }: Theme) =>
   StyleSheet.create({
     screen: { flex: 1, backgroundColor: colors.surface },
     body: { flex: 1 },
@@ -19,7 +19,14 @@ export const deskStyles = ({ colors, space }: Theme) =>
       backgroundColor: colors.surface,
     },
     // In a row of its own, it would move the prices under a finger as it came and went.
-    toast: { position: 'absolute', top: 0, left: 0, right: 0 },
+    toast: {
+      position: 'absolute',
+      top: space.xs / 2,
+      left: space.xs,
+      right: space.xs,
+      borderRadius: radius.md,
+      overflow: 'hidden',
+    },
     // Its colour runs on under a notch.
     notice: { backgroundColor: colors.noticeTint },
     readoutRow: {
