@@ -17,7 +17,7 @@ export interface Toast {
 
 export const CurrentToast = createContext<Toast | null>(null);
 
-/** Where a screen shows the current toast. It takes a row of its own, so it covers nothing. */
+/** The current toast, as a row for its screen to place. */
 export function ToastBar() {
   const { colors } = useTheme();
   const styles = useStyles(toastStyles);

@@ -78,8 +78,8 @@ test('Details shows the figures and news, and its three actions lead on', async 
   await phone.button('Add to list').tap();
   await phone.button('New list').tap();
   await page.getByLabel('Name').fill('India');
-  await page.getByLabel('Name').press('Enter');
-  await page.keyboard.press('Enter');
+  // Both at once: after the sheet has gone, Enter presses the button that opened it.
+  await Promise.all([1, 2].map(() => page.keyboard.press('Enter')));
   await phone.button('Back').tap();
   await phone.button('List: India').tap();
   await expect(page.getByRole('radio')).toHaveText([/^India1 symbol/]);
