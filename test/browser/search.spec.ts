@@ -78,8 +78,13 @@ test('Details shows the figures and news, and its three actions lead on', async 
   await phone.button('Add to list').tap();
   await phone.button('New list').tap();
   await page.getByLabel('Name').fill('India');
-  // Both at once: after the sheet has gone, Enter presses the button that opened it.
-  await Promise.all([1, 2].map(() => page.keyboard.press('Enter')));
+  // A phone's field keeps the focus, and hears a second return key as the sheet slides away.
+  await page.getByLabel('Name').evaluate(async field => {
+    const enter = { key: 'Enter', bubbles: true };
+    field.dispatchEvent(new KeyboardEvent('keydown', enter));
+    await new Promise(resolve => setTimeout(resolve, 20));
+    field.dispatchEvent(new KeyboardEvent('keydown', enter));
+  });
   await phone.button('Back').tap();
   await phone.button('List: India').tap();
   await expect(page.getByRole('radio')).toHaveText([/^India1 symbol/]);
