@@ -3,6 +3,7 @@ import { nudge, showLatest, zoomStep } from '../../src/chart/engine/commands';
 import { rollUp } from '../../src/contract/rollUp';
 import { toSeries } from '../../src/utils/series';
 import { setUpRigs, wavyBars } from './support';
+import { arrivals } from './support/arrivals';
 
 const createRig = setUpRigs();
 const bars = wavyBars(1200);
@@ -29,16 +30,7 @@ const ACTIONS = {
     (rig, zoom) => rig.run(nudge, 50, zoom, 100),
   ],
   latest: [fc.constant(null), rig => rig.run(showLatest)],
-  older: [
-    fc.nat(400),
-    (rig, count, held) =>
-      show(rig, Object.assign(held, { from: Math.max(0, held.from - count) })),
-  ],
-  newer: [
-    fc.nat(2),
-    (rig, count, held) =>
-      show(rig, Object.assign(held, { to: held.to + count })),
-  ],
+  ...arrivals(show, 400),
   compress: [
     fc.constantFrom('D', 'W', 'M'),
     (rig, compression, held) => show(rig, Object.assign(held, { compression })),

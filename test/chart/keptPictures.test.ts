@@ -4,6 +4,7 @@ import { CHART_TYPES } from '../../src/contract/records';
 import { themes } from '../../src/theme';
 import { toSeries } from '../../src/utils/series';
 import { setUpRigs, studiesOf, unlikeBytes, wavyBars } from './support';
+import { arrivals } from './support/arrivals';
 
 const createRig = setUpRigs();
 const bars = wavyBars(700);
@@ -23,16 +24,7 @@ const CHANGES = {
     fc.constantFrom(0.61, 1.43),
     (rig, zoom) => rig.run(nudge, 0, zoom, 100),
   ],
-  older: [
-    fc.nat(150),
-    (rig, count, held) =>
-      show(rig, Object.assign(held, { from: Math.max(0, held.from - count) })),
-  ],
-  newer: [
-    fc.nat(2),
-    (rig, count, held) =>
-      show(rig, Object.assign(held, { to: held.to + count })),
-  ],
+  ...arrivals(show, 150),
   turnBarOver: [
     fc.nat(19),
     (rig, back, held) => {
