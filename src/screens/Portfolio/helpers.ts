@@ -1,6 +1,6 @@
 import upperFirst from 'lodash/upperFirst';
 import type { Choice } from '../../components';
-import { openBooks, type Held, type Side } from '../../ledger';
+import { SIDES, type Held, type Side } from '../../ledger';
 import type { CurrencyDisplay, Portfolio } from '../../types';
 import { counted } from '../../utils/counted';
 import {
@@ -71,7 +71,9 @@ export function lot(quantity: number, price: string): string {
 
 /** `3 open positions`. A long and a short in one symbol are two. */
 export function positionCount(positions: readonly Held[]): string {
-  const open = positions.flatMap(({ holding }) => openBooks(holding));
+  const open = positions.flatMap(({ holding }) =>
+    SIDES.filter(side => !holding.shares[side].isZero()),
+  );
   return upperFirst(counted(open.length, 'open position'));
 }
 
